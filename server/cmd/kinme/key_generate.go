@@ -1,0 +1,8 @@
+package main
+
+import (
+	"context"
+	"errors"
+)
+
+func runKeyGenerate(context.Context, invocation) error { return errors.ErrUnsupported }

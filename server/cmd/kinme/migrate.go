@@ -1,0 +1,33 @@
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"kinme.app/server/internal/postgres"
+)
+
+func runMigrate(ctx context.Context, call invocation) error {
+	pool, err := connectDatabase(ctx, call)
+	if err != nil {
+		return err
+	}
+	defer pool.Close()
+	if err := postgres.Migrate(pool); err != nil {
+		return err
+	}
+	fmt.Fprintln(call.output, "The schema is up to date.")
+	return nil
+}
+
+// connectDatabase serves the commands that need DATABASE_URL and no other setting.
+func connectDatabase(ctx context.Context, call invocation) (*pgxpool.Pool, error) {
+	databaseURL := call.environment["DATABASE_URL"]
+	if databaseURL == "" {
+		return nil, errors.New("DATABASE_URL is required")
+	}
+	return postgres.Connect(ctx, databaseURL)
+}

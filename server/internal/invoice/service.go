@@ -1,0 +1,5 @@
+// Package invoice is not implemented yet.
+package invoice
+
+// Service is not implemented yet.
+type Service struct{}
