@@ -2,7 +2,13 @@ package main
 
 import (
 	"context"
-	"errors"
+	"fmt"
+
+	"kinme.app/server/internal/config"
 )
 
-func runKeyGenerate(context.Context, invocation) error { return errors.ErrUnsupported }
+func runKeyGenerate(_ context.Context, call invocation) error {
+	_, err := fmt.Fprintf(call.output, "TICKET_SIGNING_KEYS=%s\nAUTH_CODE_KEY=%s\n",
+		config.GenerateKey(), config.GenerateKey())
+	return err
+}

@@ -41,9 +41,11 @@ func NewServerWithRouting(tb testing.TB, provider routing.Provider) *Server {
 	server := &Server{Clock: fakeclock.New(tb, StartTime), Inbox: inbox}
 
 	settings := config.Config{
-		PublicBaseURL: "https://kinme.example",
-		SMTPURL:       inbox.URL,
-		MailFrom:      "Kinme <no-reply@kinme.example>",
+		PublicBaseURL:     "https://kinme.example",
+		SMTPURL:           inbox.URL,
+		MailFrom:          "Kinme <no-reply@kinme.example>",
+		AuthCodeKey:       config.GenerateKey(),
+		TicketSigningKeys: []string{config.GenerateKey()},
 	}
 	server.App, err = app.New(tb.Context(), settings, app.Dependencies{
 		Logger:  slog.New(slog.NewTextHandler(tb.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
