@@ -93,7 +93,7 @@ type Route struct {
 type Shape struct {
 	ID     string
 	Points []geo.Point
-	// Distances holds each point's shape_dist_traveled. It is nil unless every point has one.
+	// Distances holds each point's shape_dist_traveled. It is nil if one is missing or decreases.
 	Distances []float32
 }
 

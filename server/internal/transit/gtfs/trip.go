@@ -34,6 +34,8 @@ type StopTime struct {
 	Arrival, Departure int32
 	Stop               StopIndex
 	Sequence           uint32
+	// Row is the line number in stop_times.txt.
+	Row int32
 	// Headsign is stop_headsign, or None where the trip's headsign applies.
 	Headsign HeadsignIndex
 	// ShapeDistance is shape_dist_traveled, or None.

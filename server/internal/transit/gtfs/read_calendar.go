@@ -1,0 +1,70 @@
+package gtfs
+
+import (
+	"math"
+	"strings"
+	"time"
+
+	"kinme.app/server/internal/clock"
+)
+
+const (
+	exceptionTypeAdded   = 1
+	exceptionTypeRemoved = 2
+)
+
+func (l *loader) readCalendar(rows *table) {
+	id, start, end := rows.findColumn("service_id"), rows.findColumn("start_date"), rows.findColumn("end_date")
+	var weekdays [7]column
+	for weekday := range weekdays {
+		weekdays[weekday] = rows.findColumn(strings.ToLower(time.Weekday(weekday).String()))
+	}
+	for rows.readRow() {
+		rows.requireValues(id, start, end)
+		service := Service{Start: rows.parseDate(start), End: rows.parseDate(end)}
+		for weekday, field := range weekdays {
+			service.Weekdays[weekday] = rows.parseInteger(field, 1) == 1
+		}
+		if rows.isRowValid && service.End.Before(service.Start) {
+			rows.rejectValue(end, "must not be before start_date")
+		}
+		service.ID = l.serviceIDs.defineID(rows, id, len(l.feed.Services))
+		if rows.isRowValid {
+			l.feed.Services = append(l.feed.Services, service)
+		}
+	}
+}
+
+func (l *loader) readCalendarDates(rows *table) {
+	id, date, exceptionType := rows.findColumn("service_id"), rows.findColumn("date"), rows.findColumn("exception_type")
+	for rows.readRow() {
+		rows.requireValues(id, date, exceptionType)
+		exceptionDate, typeNumber := rows.parseDate(date), rows.parseInteger(exceptionType, math.MaxInt16)
+		if typeNumber != None && typeNumber != exceptionTypeAdded && typeNumber != exceptionTypeRemoved {
+			rows.rejectValue(exceptionType, "must be 1 or 2")
+		}
+		serviceID := rows.parseText(id)
+		if !rows.isRowValid {
+			continue
+		}
+		service := l.findOrCreateService(serviceID)
+		if _, exists := service.Exceptions[exceptionDate]; exists {
+			rows.rejectValue(date, "is a duplicate for this service_id")
+			continue
+		}
+		if service.Exceptions == nil {
+			service.Exceptions = map[clock.Date]bool{}
+		}
+		service.Exceptions[exceptionDate] = typeNumber == exceptionTypeAdded
+	}
+}
+
+func (l *loader) findOrCreateService(id string) *Service {
+	index, isDefined := l.serviceIDs.indices[id]
+	if !isDefined || index == None {
+		index = ServiceIndex(len(l.feed.Services))
+		l.serviceIDs.indices[id] = index
+		l.feed.Services = append(l.feed.Services, Service{ID: id})
+	}
+	return &l.feed.Services[index]
+}

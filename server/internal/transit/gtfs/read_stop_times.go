@@ -1,0 +1,108 @@
+package gtfs
+
+import "math"
+
+// stopTimeReader reads stop_times.txt, which holds nearly all of a feed's rows. Consecutive rows
+// mostly share their trip and headsign, so it looks those up only when they change.
+type stopTimeReader struct {
+	*loader
+	rows *table
+
+	trip, stop, sequence, arrival, departure       column
+	headsign, pickup, dropOff, distance, timepoint column
+
+	// pending holds the consecutive stop times of pendingTrip, so that each trip is allocated once.
+	pending       []StopTime
+	pendingTrip   TripIndex
+	headsignValue string
+	headsignIndex HeadsignIndex
+}
+
+func (l *loader) readStopTimes(rows *table) {
+	reader := stopTimeReader{
+		loader:        l,
+		rows:          rows,
+		trip:          rows.findColumn("trip_id"),
+		stop:          rows.findColumn("stop_id"),
+		sequence:      rows.findColumn("stop_sequence"),
+		arrival:       rows.findColumn("arrival_time"),
+		departure:     rows.findColumn("departure_time"),
+		headsign:      rows.findColumn("stop_headsign"),
+		pickup:        rows.findColumn("pickup_type"),
+		dropOff:       rows.findColumn("drop_off_type"),
+		distance:      rows.findColumn("shape_dist_traveled"),
+		timepoint:     rows.findColumn("timepoint"),
+		pendingTrip:   None,
+		headsignIndex: None,
+	}
+	for rows.readRow() {
+		if reader.pendingTrip == None || rows.getRawValue(reader.trip) != l.feed.Trips[reader.pendingTrip].ID {
+			reader.flushPending()
+			rows.requireValues(reader.trip)
+			reader.pendingTrip = l.tripIDs.resolveID(rows, reader.trip)
+		}
+		if stopTime := reader.parseStopTime(); rows.isRowValid {
+			reader.pending = append(reader.pending, stopTime)
+		}
+	}
+	reader.flushPending()
+	for index := range l.feed.Trips {
+		trip := &l.feed.Trips[index]
+		trip.StopTimes = l.orderStopTimes(trip.StopTimes)
+		interpolateTimes(trip.StopTimes, l.feed.Stops)
+	}
+}
+
+func (r *stopTimeReader) flushPending() {
+	if len(r.pending) > 0 {
+		trip := &r.feed.Trips[r.pendingTrip]
+		trip.StopTimes = append(trip.StopTimes, r.pending...)
+		r.pending = r.pending[:0]
+	}
+}
+
+func (r *stopTimeReader) parseStopTime() StopTime {
+	rows := r.rows
+	stop, sequence := r.stopIDs.resolveID(rows, r.stop), rows.parseInteger(r.sequence, math.MaxInt32)
+	if stop == None || sequence == None {
+		rows.requireValues(r.stop, r.sequence)
+	} else if r.feed.Stops[stop].IsStation {
+		rows.rejectValue(r.stop, "must be a stop or platform, not a station")
+	}
+	arrival, departure := rows.parseTime(r.arrival), rows.parseTime(r.departure)
+	if arrival == None {
+		arrival = departure
+	} else if departure == None {
+		departure = arrival
+	}
+	return StopTime{
+		Arrival:       arrival,
+		Departure:     departure,
+		Stop:          stop,
+		Sequence:      uint32(sequence),
+		Row:           int32(rows.lineNumber),
+		Headsign:      r.parseHeadsign(),
+		ShapeDistance: rows.parseDistance(r.distance),
+		Pickup:        parseStopRule(rows, r.pickup),
+		DropOff:       parseStopRule(rows, r.dropOff),
+		Approximate:   rows.parseInteger(r.timepoint, 1) == 0,
+	}
+}
+
+func parseStopRule(rows *table, field column) StopRule {
+	return StopRule(max(rows.parseInteger(field, int(StopRuleTellDriver)), int(StopRuleRegular)))
+}
+
+func (r *stopTimeReader) parseHeadsign() HeadsignIndex {
+	if value := r.rows.getRawValue(r.headsign); value != r.headsignValue || r.translations.hasStopTimeRecords {
+		r.headsignValue = value
+		r.headsignIndex = r.internHeadsign(r.translations.translateText(translationKey{
+			table:       "stop_times",
+			field:       r.headsign.name,
+			recordID:    r.rows.getValue(r.trip),
+			recordSubID: r.rows.getValue(r.sequence),
+			value:       r.rows.parseText(r.headsign),
+		}))
+	}
+	return r.headsignIndex
+}

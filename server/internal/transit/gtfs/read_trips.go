@@ -1,0 +1,69 @@
+package gtfs
+
+import "kinme.app/server/internal/locale"
+
+func (l *loader) readTrips(rows *table) {
+	id, route, service := rows.findColumn("trip_id"), rows.findColumn("route_id"), rows.findColumn("service_id")
+	headsign, direction := rows.findColumn("trip_headsign"), rows.findColumn("direction_id")
+	shape, block := rows.findColumn("shape_id"), rows.findColumn("block_id")
+	for rows.readRow() {
+		trip := Trip{Shape: l.shapeIDs.resolveID(rows, shape), Direction: int8(rows.parseInteger(direction, 1))}
+		// A trip still runs without its shape or direction.
+		rows.isRowValid = true
+
+		rows.requireValues(id, route, service)
+		trip.Route = l.routeIDs.resolveID(rows, route)
+		trip.Service = l.serviceIDs.resolveID(rows, service)
+		trip.Headsign = l.internHeadsign(l.parseName(rows, headsign, rows.getValue(id)))
+		trip.BlockID = rows.parseText(block)
+		trip.ID = l.tripIDs.defineID(rows, id, len(l.feed.Trips))
+		if rows.isRowValid {
+			l.feed.Trips = append(l.feed.Trips, trip)
+			l.tripRows = append(l.tripRows, rows.lineNumber)
+		}
+	}
+}
+
+func (l *loader) internHeadsign(text locale.Text) HeadsignIndex {
+	if text.IsZero() {
+		return None
+	}
+	index, exists := l.headsigns[text]
+	if !exists {
+		index = HeadsignIndex(len(l.feed.Headsigns))
+		l.headsigns[text] = index
+		l.feed.Headsigns = append(l.feed.Headsigns, text)
+	}
+	return index
+}
+
+// removeIncompleteTrips removes the trips that cannot be ridden, and the transfers that name them.
+func (l *loader) removeIncompleteTrips() {
+	newIndices := make([]TripIndex, len(l.feed.Trips))
+	trips := l.feed.Trips[:0]
+	for index, trip := range l.feed.Trips {
+		if len(trip.StopTimes) < 2 {
+			l.problems.add(Problem{tripsFile, l.tripRows[index], "trip_id", trip.ID, "must have at least 2 valid stop times"})
+			newIndices[index] = None
+			continue
+		}
+		newIndices[index] = TripIndex(len(trips))
+		trips = append(trips, trip)
+	}
+	l.feed.Trips = trips
+
+	renumberTrip := func(index *TripIndex) (isValid bool) {
+		if *index == None {
+			return true
+		}
+		*index = newIndices[*index]
+		return *index != None
+	}
+	transfers := l.feed.Transfers[:0]
+	for _, transfer := range l.feed.Transfers {
+		if renumberTrip(&transfer.FromTrip) && renumberTrip(&transfer.ToTrip) {
+			transfers = append(transfers, transfer)
+		}
+	}
+	l.feed.Transfers = transfers
+}

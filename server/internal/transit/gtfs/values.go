@@ -1,0 +1,86 @@
+package gtfs
+
+import (
+	"fmt"
+	"math"
+	"strconv"
+	"strings"
+	"unicode/utf8"
+
+	"golang.org/x/text/width"
+
+	"kinme.app/server/internal/geo"
+)
+
+// The parse methods of table return None, or the zero value, for a blank field. They do the same
+// for an invalid one, and reject the row.
+
+func (t *table) parseText(field column) string {
+	value := t.getValue(field)
+	if !utf8.ValidString(value) {
+		t.rejectValue(field, "must be UTF-8 text")
+		return ""
+	}
+	return strings.Clone(value)
+}
+
+func (t *table) parseInteger(field column, maximum int) int {
+	value := t.getValue(field)
+	if value == "" {
+		return None
+	}
+	if number, err := strconv.Atoi(value); err == nil && number >= 0 && number <= maximum {
+		return number
+	}
+	// A spreadsheet may write 3 as 3.0.
+	if number := t.convertDecimal(value); number >= 0 && number <= float64(maximum) && number == math.Trunc(number) {
+		return int(number)
+	}
+	t.rejectValue(field, fmt.Sprintf("must be an integer from 0 to %d", maximum))
+	return None
+}
+
+// convertDecimal returns NaN for invalid text. A comma is a decimal mark only in a file that is
+// separated by semicolons.
+func (t *table) convertDecimal(value string) float64 {
+	if t.separator == ';' {
+		value = strings.Replace(value, ",", ".", 1)
+	}
+	number, err := strconv.ParseFloat(value, 64)
+	if err != nil {
+		number, err = strconv.ParseFloat(width.Fold.String(value), 64)
+	}
+	if err != nil {
+		return math.NaN()
+	}
+	return number
+}
+
+// parseDistance keeps the row of an invalid shape_dist_traveled, since positions can stand in for it.
+func (t *table) parseDistance(field column) float32 {
+	value := t.getValue(field)
+	if value == "" {
+		return None
+	}
+	if distance := t.convertDecimal(value); distance >= 0 && distance <= math.MaxFloat32 {
+		return float32(distance)
+	}
+	t.reportValue(field, "must be a non-negative number")
+	return None
+}
+
+func (t *table) parsePosition(latitude, longitude column) geo.Point {
+	position := geo.Point{Lat: t.parseDegrees(latitude, 90), Lng: t.parseDegrees(longitude, 180)}
+	if t.isRowValid && position == (geo.Point{}) {
+		t.rejectValue(latitude, "must not be 0 together with "+longitude.name)
+	}
+	return position
+}
+
+func (t *table) parseDegrees(field column, maximum float64) float64 {
+	if degrees := t.convertDecimal(t.getValue(field)); math.Abs(degrees) <= maximum {
+		return degrees
+	}
+	t.rejectValue(field, fmt.Sprintf("must be a number from -%[1]g to %[1]g", maximum))
+	return 0
+}
