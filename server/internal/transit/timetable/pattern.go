@@ -28,6 +28,9 @@ func (t *Timetable) buildPatterns() {
 			stops[position] = PatternStop{nodes.internNode(stop.ChildStop, trips[0]), stop.CanBoard, stop.CanAlight}
 		}
 		for _, orderedTrips := range t.splitOvertakingTrips(trips) {
+			for _, trip := range orderedTrips {
+				t.Trips[trip].Pattern = PatternIndex(len(t.Patterns))
+			}
 			t.Patterns = append(t.Patterns, Pattern{Stops: stops, Trips: orderedTrips})
 		}
 	}

@@ -24,6 +24,8 @@ type (
 	VariantIndex int32
 	// TripIndex refers to Timetable.Trips.
 	TripIndex int32
+	// PatternIndex refers to Timetable.Patterns.
+	PatternIndex int32
 	// NodeIndex refers to Timetable.Nodes.
 	NodeIndex int32
 )

@@ -12,6 +12,7 @@ type Trip struct {
 	ID      string
 	Variant VariantIndex
 	Service ServiceIndex
+	Pattern PatternIndex
 	// Times has one element for each of the variant's stops. Its index is called a position.
 	Times []StopTime
 }

@@ -1,0 +1,94 @@
+package planner
+
+import (
+	"math/bits"
+
+	"kinme.app/server/internal/clock"
+	"kinme.app/server/internal/transit/timetable"
+)
+
+// calendarIndex refers to Planner.calendars, which starts with one calendar for each service.
+type calendarIndex int32
+
+// calendar is the dates of a service. Real-time data moves a run from its scheduled pattern, which
+// then excludes the date, to a pattern of its own, which has only that date.
+type calendar struct {
+	service       timetable.ServiceIndex
+	excludedDates []clock.Date
+	onlyDate      clock.Date
+}
+
+func listScheduledCalendars(t *timetable.Timetable) []calendar {
+	calendars := make([]calendar, len(t.Services))
+	for index := range calendars {
+		calendars[index].service = timetable.ServiceIndex(index)
+	}
+	return calendars
+}
+
+// daySet is a bit set of the days from -maxDay to maxDay, counted from the query's date.
+type daySet uint64
+
+const maxDay = 31
+
+// newDaySet returns the set of one day, or the empty set if day is out of range.
+func newDaySet(day int32) daySet { return 1 << uint32(day+maxDay) }
+
+func (s daySet) contains(day int32) bool { return s&newDaySet(day) != 0 }
+
+func (s daySet) orient(d direction) daySet {
+	if d == backward {
+		return daySet(bits.Reverse64(uint64(s)) >> 1)
+	}
+	return s
+}
+
+func getDayStart(day int32) seconds { return seconds(day) * timetable.Day }
+
+// getDay returns the day that contains time.
+func getDay(time seconds) int32 {
+	if time < 0 {
+		time -= timetable.Day - 1
+	}
+	return int32(time / timetable.Day)
+}
+
+// listCalendarDays returns, for each calendar, its days from firstDay to lastDay, counted from date.
+func (p *Planner) listCalendarDays(date clock.Date, firstDay, lastDay int32) []daySet {
+	days := make([]daySet, len(p.calendars))
+	for day := firstDay; day <= lastDay; day++ {
+		for service := range p.timetable.Services {
+			if p.timetable.Services[service].RunsOn(date.AddDays(int(day))) {
+				days[service] |= newDaySet(day)
+			}
+		}
+	}
+	for index, c := range p.calendars {
+		days[index] = days[c.service]
+		if !c.onlyDate.IsZero() {
+			days[index] &= newDaySet(int32(c.onlyDate.DaysSince(date)))
+		}
+		for _, excluded := range c.excludedDates {
+			days[index] &^= newDaySet(int32(excluded.DaysSince(date)))
+		}
+	}
+	return days
+}
+
+// activeDays holds the oriented days on which each calendar, and any trip of each pattern, runs.
+type activeDays struct {
+	byCalendar, byPattern []daySet
+}
+
+func newActiveDays(n *network, calendarDays []daySet) activeDays {
+	active := activeDays{make([]daySet, len(calendarDays)), make([]daySet, len(n.patterns))}
+	for index, days := range calendarDays {
+		active.byCalendar[index] = days.orient(n.direction)
+	}
+	for index := range n.patterns {
+		for _, c := range n.patterns[index].distinctCalendars {
+			active.byPattern[index] |= active.byCalendar[c]
+		}
+	}
+	return active
+}

@@ -1,0 +1,76 @@
+package planner
+
+import (
+	"cmp"
+	"slices"
+
+	"kinme.app/server/internal/transit/timetable"
+)
+
+// WithOverlay returns a planner that searches the expected times of overlay. p must come from New.
+// Each changed run becomes a pattern of its own, so a delay may make it overtake or be overtaken.
+func (p *Planner) WithOverlay(overlay *timetable.Overlay) *Planner {
+	live := *p
+	live.forward, live.backward, live.calendars = p.forward.clone(), p.backward.clone(), slices.Clip(p.calendars)
+	for _, changedRun := range listChangedRuns(overlay) {
+		live.removeScheduledRun(changedRun)
+		if update := overlay.GetUpdate(changedRun); !update.Cancelled {
+			live.addUpdatedRun(changedRun, update)
+		}
+	}
+	return &live
+}
+
+// listChangedRuns sorts the runs, so that ties between itineraries always break the same way.
+func listChangedRuns(overlay *timetable.Overlay) []timetable.Run {
+	isChanged := func(stop timetable.StopUpdate) bool {
+		return stop.State == timetable.StopSkipped || stop.ArrivalDelay != 0 || stop.DepartureDelay != 0
+	}
+	var runs []timetable.Run
+	for updatedRun, update := range overlay.All() {
+		if update.Cancelled || slices.ContainsFunc(update.Stops, isChanged) {
+			runs = append(runs, updatedRun)
+		}
+	}
+	slices.SortFunc(runs, func(a, b timetable.Run) int {
+		return cmp.Or(cmp.Compare(a.Trip, b.Trip), a.ServiceDate.DaysSince(b.ServiceDate))
+	})
+	return runs
+}
+
+func (p *Planner) addCalendar(c calendar) calendarIndex {
+	p.calendars = append(p.calendars, c)
+	return calendarIndex(len(p.calendars) - 1)
+}
+
+func (p *Planner) removeScheduledRun(removed timetable.Run) {
+	for _, n := range []*network{p.forward, p.backward} {
+		scheduled := &n.patterns[p.timetable.Trips[removed.Trip].Pattern]
+		row := slices.Index(scheduled.trips, removed.Trip)
+		reduced := p.calendars[scheduled.calendars[row]]
+		reduced.excludedDates = append(slices.Clip(reduced.excludedDates), removed.ServiceDate)
+		scheduled.calendars = slices.Clone(scheduled.calendars)
+		scheduled.calendars[row] = p.addCalendar(reduced)
+	}
+}
+
+func (p *Planner) addUpdatedRun(added timetable.Run, update timetable.RunUpdate) {
+	trip := &p.timetable.Trips[added.Trip]
+	row := patternRow{
+		trip:     added.Trip,
+		calendar: p.addCalendar(calendar{service: trip.Service, onlyDate: added.ServiceDate}),
+		times:    make([]timetable.StopTime, len(trip.Times)),
+	}
+	stops := slices.Clone(p.timetable.Patterns[trip.Pattern].Stops)
+	for position := range stops {
+		row.times[position] = update.GetStop(position).ApplyTo(trip.Times[position])
+		if !update.ServesStop(position) {
+			stops[position].CanBoard, stops[position].CanAlight = false, false
+		}
+	}
+	for _, n := range []*network{p.forward, p.backward} {
+		updated := newPattern(p.timetable.GetRoute(added.Trip).Mode, stops, []patternRow{row}, n.direction)
+		servesFirstStop, servesLastStop := orientPair(n.direction, update.ServesStop(0), update.ServesStop(len(stops)-1))
+		n.addPattern(updated, servesFirstStop, servesLastStop)
+	}
+}

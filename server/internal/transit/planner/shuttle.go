@@ -1,0 +1,83 @@
+package planner
+
+import (
+	"time"
+
+	"kinme.app/server/internal/geo"
+	"kinme.app/server/internal/transit/timetable"
+)
+
+// pickupWindow is how long after its booked time a shuttle may come. A connection allows for it.
+const pickupWindow = 10 * timetable.Minute
+
+// shuttleRules is a routing.ShuttleAvailability with its times counted from the query's date.
+type shuttleRules struct {
+	opens, closes                seconds
+	earliestPickup, latestPickup seconds
+	// marginBefore and marginAfter are the times needed to change to and from the shuttle.
+	marginBefore, marginAfter seconds
+}
+
+func (r *request) newShuttleRules(marginBefore, marginAfter seconds) *shuttleRules {
+	shuttle := r.query.Shuttle
+	return &shuttleRules{
+		opens:          seconds(shuttle.Opens) * timetable.Minute,
+		closes:         seconds(shuttle.Closes) * timetable.Minute,
+		earliestPickup: r.toSeconds(shuttle.EarliestPickup.Add(time.Minute - 1).Truncate(time.Minute)),
+		latestPickup:   r.toSeconds(shuttle.LatestPickup.Truncate(time.Minute)),
+		marginBefore:   marginBefore,
+		marginAfter:    marginAfter,
+	}
+}
+
+// findPickupTime returns the first oriented time from startTime on that can be booked, or unreachable.
+func (s *shuttleRules) findPickupTime(d direction, startTime seconds) seconds {
+	first, last := d.orientInterval(s.earliestPickup, s.latestPickup)
+	opens, closes := d.orientInterval(s.opens, s.closes)
+	pickupTime := max(startTime, first)
+	closingDay := getDay(pickupTime - closes + timetable.Day - 1)
+	if pickupTime = max(pickupTime, getDayStart(closingDay)+opens); pickupTime > last {
+		return unreachable
+	}
+	return pickupTime
+}
+
+// isShuttleUseful reports whether two points are too far apart for a short walk.
+func isShuttleUseful(from, to geo.Point) bool {
+	return geo.EstimateWalk(from, to).DistanceMeters > timetable.MaxStopWalkMeters
+}
+
+func (r *request) isInShuttleZone(endpoint Endpoint) bool {
+	return r.query.Shuttle != nil && r.query.Shuttle.Zone.Contains(endpoint.Position)
+}
+
+// listTerminalPairs returns the ends to search between: walks, and the shuttle if exactly one endpoint
+// is in its zone. With both in the zone, the shuttle is only useful as the whole journey.
+func (r *request) listTerminalPairs() []terminalPair {
+	walking := r.newWalkingTerminals()
+	withShuttle := walking
+	switch isFromZone, isToZone := r.isInShuttleZone(r.query.From), r.isInShuttleZone(r.query.To); {
+	case isFromZone == isToZone:
+		return []terminalPair{walking}
+	case isFromZone:
+		withShuttle.origin = r.newShuttleTerminal(r.query.From, r.newShuttleRules(0, pickupWindow+timetable.ChangeDuration))
+	default:
+		withShuttle.destination = r.newShuttleTerminal(r.query.To, r.newShuttleRules(timetable.ChangeDuration, 0))
+	}
+	return []terminalPair{walking, withShuttle}
+}
+
+func (r *request) newShuttleTerminal(endpoint Endpoint, rules *shuttleRules) *terminal {
+	result := &terminal{shuttle: rules}
+	for node := range r.timetable.Nodes {
+		position := r.timetable.ChildStops[r.timetable.Nodes[node].ChildStop].Position
+		if r.query.Shuttle.Zone.Contains(position) && isShuttleUseful(endpoint.Position, position) {
+			result.accesses = append(result.accesses, access{
+				node:     timetable.NodeIndex(node),
+				duration: roundUpToMinute(geo.EstimateDrive(endpoint.Position, position).Duration),
+				endpoint: endpoint.getWaypoint(),
+			})
+		}
+	}
+	return result
+}
