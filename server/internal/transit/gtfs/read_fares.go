@@ -37,7 +37,8 @@ func (l *loader) readFareRules(rows *table) {
 			Route:       l.routeIDs.resolveID(rows, route),
 			Origin:      l.zoneIDs.resolveID(rows, origin),
 			Destination: l.zoneIDs.resolveID(rows, destination),
-			Contains:    l.zoneIDs.resolveID(rows, contains),
+			// Leaving out the row of an unknown zone would make its fare match rides through fewer zones.
+			Contains: l.internZone(rows.parseText(contains)),
 		}
 		if rule.Fare != None {
 			l.feed.Fares[rule.Fare].HasRules = true

@@ -1,0 +1,63 @@
+package placesearch
+
+import (
+	"slices"
+	"strings"
+
+	"kinme.app/server/internal/routing"
+)
+
+// MaxResultCount limits the result of a search.
+const MaxResultCount = 10
+
+// minSyllableQueryLength is the number of letters from which a query also matches inside a word.
+const minSyllableQueryLength = 3
+
+// SearchPlaces returns the best matches of query, best first. Text without a letter or digit matches nothing.
+func (i *Index) SearchPlaces(query routing.PlaceQuery) []routing.Place {
+	words := splitWords(query.Text)
+	if len(words) == 0 {
+		return nil
+	}
+	results := newRanking(i.rankInputs, query.Position)
+	spellings := listSpellings(words)
+	for _, spelling := range spellings {
+		results.addSuffixes(i.wordSuffixes.selectPrefix(0, spelling), len(spelling), matchWholeName, matchWordStart)
+	}
+	if phonetic := spellings[len(spellings)-1]; len(phonetic) >= minSyllableQueryLength && !results.isFull() {
+		results.addSuffixes(i.syllableSuffixes.selectPrefix(0, phonetic), len(phonetic), matchInsideWord, matchInsideWord)
+	}
+	if !results.hasMatch(matchWordStart) {
+		i.addUnorderedMatches(&results, words)
+		for _, spelling := range spellings {
+			i.addTypoMatches(&results, spelling)
+		}
+	}
+	places := make([]routing.Place, len(results.candidates))
+	for index, result := range results.candidates {
+		places[index] = i.places[result.place]
+	}
+	return places
+}
+
+// addUnorderedMatches adds the places whose names hold all of words, in any order.
+func (i *Index) addUnorderedMatches(results *ranking, words []string) {
+	if len(words) < 2 {
+		return
+	}
+	var rarestWordMatches suffixList
+	phoneticWords := make([]string, len(words))
+	for index, word := range words {
+		phoneticWords[index] = spellPhonetically(word)
+		matches := i.wordSuffixes.selectPrefix(0, phoneticWords[index])
+		if index == 0 || len(matches) < len(rarestWordMatches) {
+			rarestWordMatches = matches
+		}
+	}
+	for _, match := range rarestWordMatches {
+		isMissing := func(word string) bool { return !strings.Contains(i.texts[match.place], word) }
+		if !slices.ContainsFunc(phoneticWords, isMissing) {
+			results.addMatch(match, matchUnorderedWords)
+		}
+	}
+}
