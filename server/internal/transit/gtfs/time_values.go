@@ -42,9 +42,9 @@ func (t *table) parseTime(field column) int32 {
 	if value == "" {
 		return None
 	}
-	seconds := convertTime(value)
+	seconds := ParseTime(value)
 	if seconds == None {
-		seconds = convertTime(width.Fold.String(value))
+		seconds = ParseTime(width.Fold.String(value))
 	}
 	if seconds == None {
 		t.rejectValue(field, "must be a time as HH:MM:SS, at most "+formatTime(MaxTimeSec))
@@ -52,8 +52,8 @@ func (t *table) parseTime(field column) int32 {
 	return seconds
 }
 
-// convertTime returns the seconds in [H]H:MM[:SS], or None.
-func convertTime(text string) int32 {
+// ParseTime returns the seconds in a time written as [H]H:MM[:SS], or None.
+func ParseTime(text string) int32 {
 	var hours, minutes, seconds int32
 	switch {
 	case len(text) >= len("H:MM") && text[1] == ':':
