@@ -13,5 +13,8 @@ const (
 	AdminEmail   = "admin@example.com"
 )
 
-// Apply is not implemented yet.
-func Apply(context.Context, *app.App) error { return nil }
+// Apply saves the sample data that the database lacks. It replaces no row, so a developer's edits
+// survive a restart.
+func Apply(ctx context.Context, server *app.App) error {
+	return seedCatalogue(ctx, server)
+}
