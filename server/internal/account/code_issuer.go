@@ -8,20 +8,17 @@ import (
 	"fmt"
 	"math/big"
 	"net/netip"
-	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
-	"golang.org/x/crypto/blake2b"
 
 	"kinme.app/server/internal/apperror"
 	"kinme.app/server/internal/clock"
-	"kinme.app/server/internal/config"
+	"kinme.app/server/internal/keyedhash"
 	"kinme.app/server/internal/locale"
+	"kinme.app/server/internal/ratelimit"
 	"kinme.app/server/internal/validation"
 )
-
-const codeLifetime = 10 * time.Minute
 
 // ErrMailUnavailable reports that a code could not be delivered.
 var ErrMailUnavailable = apperror.New(apperror.CodeMailUnavailable, "the mail server did not accept the message")
@@ -29,10 +26,9 @@ var ErrMailUnavailable = apperror.New(apperror.CodeMailUnavailable, "the mail se
 // CodeIssuer issues and redeems one-time codes. Its codes and rate limits are in PostgreSQL, so
 // they hold across replicas.
 type CodeIssuer struct {
-	pool    *pgxpool.Pool
-	clock   clock.Clock
-	key     []byte
-	purpose string
+	pool   *pgxpool.Pool
+	clock  clock.Clock
+	hasher keyedhash.Hasher
 }
 
 // CodeRequest asks for a code. Language defaults to English.
@@ -51,11 +47,11 @@ type Recipient struct {
 // NewCodeIssuer returns an issuer that hashes with authCodeKey, the value of AUTH_CODE_KEY.
 // Issuers with different purposes share no code and no rate limit.
 func NewCodeIssuer(pool *pgxpool.Pool, clock clock.Clock, authCodeKey, purpose string) (*CodeIssuer, error) {
-	key, err := config.DecodeKey("AUTH_CODE_KEY", authCodeKey)
+	hasher, err := keyedhash.New(authCodeKey, purpose)
 	if err != nil {
 		return nil, err
 	}
-	return &CodeIssuer{pool: pool, clock: clock, key: key, purpose: purpose}, nil
+	return &CodeIssuer{pool: pool, clock: clock, hasher: hasher}, nil
 }
 
 // IssueCode passes a new code to deliver, and then stores it in place of the recipient's previous
@@ -75,14 +71,10 @@ func (i *CodeIssuer) IssueCode(
 	// A client that disconnects must not leave a resend delay without a working code.
 	ctx = context.WithoutCancel(ctx)
 	now := i.clock.Now()
-	emailBuckets := []bucket{i.getBucket(resendLimit, email), i.getBucket(emailCodeLimit, email)}
-	clientBucket := i.getBucket(clientCodeLimit, getClientNetwork(request.ClientAddress))
+	clientBucket := clientCodeLimit.GetClientBucket(i.hasher, request.ClientAddress)
+	resendBucket, emailBucket := resendLimit.GetBucket(i.hasher, email), emailCodeLimit.GetBucket(i.hasher, email)
 	err = pgx.BeginFunc(ctx, i.pool, func(tx pgx.Tx) error {
-		buckets := append([]bucket{clientBucket}, emailBuckets...)
-		if err := checkBuckets(ctx, tx, now, buckets); err != nil {
-			return err
-		}
-		return insertEvents(ctx, tx, now, buckets)
+		return ratelimit.AdmitEvent(ctx, tx, now, clientBucket, resendBucket, emailBucket)
 	})
 	if err != nil {
 		return err
@@ -90,25 +82,18 @@ func (i *CodeIssuer) IssueCode(
 
 	recipient := Recipient{Email: email, Language: cmp.Or(request.Language, locale.English)}
 	if err := deliver(ctx, recipient, code); err != nil {
-		return errors.Join(ErrMailUnavailable, err, deleteEvents(ctx, i.pool, now, emailBuckets))
+		return errors.Join(ErrMailUnavailable, err, ratelimit.RemoveEvent(ctx, i.pool, now, resendBucket, emailBucket))
 	}
 	_, err = i.pool.Exec(ctx, `
 		INSERT INTO one_time_codes (email_hash, code_hash, language, failed_attempt_count, expires_at)
 		VALUES ($1, $2, $3, 0, $4)
 		ON CONFLICT (email_hash) DO UPDATE SET code_hash = $2, language = $3, failed_attempt_count = 0, expires_at = $4`,
-		i.computeHash("email", email), i.computeHash("code", email, code), recipient.Language, now.Add(codeLifetime))
+		i.hasher.ComputeHash("email", email), i.hasher.ComputeHash("code", email, code),
+		recipient.Language, now.Add(codeLifetime))
 	return err
 }
 
 func generateCode() (string, error) {
 	number, err := rand.Int(rand.Reader, big.NewInt(1_000_000))
 	return fmt.Sprintf("%06d", number), err
-}
-
-// computeHash returns a keyed hash of the issuer's purpose and values. Without the key, a copy of
-// the database cannot be searched for a code or an address.
-func (i *CodeIssuer) computeHash(values ...string) []byte {
-	hash, _ := blake2b.New256(i.key) // New256 fails only for a key longer than 64 bytes.
-	fmt.Fprintf(hash, "%q%q", i.purpose, values)
-	return hash.Sum(nil)
 }

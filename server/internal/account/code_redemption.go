@@ -15,9 +15,8 @@ import (
 	"kinme.app/server/internal/apperror"
 	"kinme.app/server/internal/locale"
 	"kinme.app/server/internal/postgres"
+	"kinme.app/server/internal/ratelimit"
 )
-
-const maxAttemptsPerCode = 5
 
 // ErrCodeInvalid does not say why a code was refused.
 var ErrCodeInvalid = apperror.New(apperror.CodeCodeInvalid, "the code is incorrect, expired or already used")
@@ -52,16 +51,16 @@ func (i *CodeIssuer) RedeemCode(
 	// A failed attempt must be counted even if the client disconnects.
 	ctx = context.WithoutCancel(ctx)
 	now := i.clock.Now()
-	emailHash := i.computeHash("email", email)
-	buckets := []bucket{
-		i.getBucket(clientAttemptLimit, getClientNetwork(attempt.ClientAddress)),
-		i.getBucket(emailAttemptLimit, email),
+	emailHash := i.hasher.ComputeHash("email", email)
+	buckets := []ratelimit.Bucket{
+		clientAttemptLimit.GetClientBucket(i.hasher, attempt.ClientAddress),
+		emailAttemptLimit.GetBucket(i.hasher, email),
 	}
 
 	// A mismatch is reported after the commit, because an error would roll its count back.
 	var mismatchErr error
 	err = pgx.BeginFunc(ctx, i.pool, func(tx pgx.Tx) error {
-		if err := checkBuckets(ctx, tx, now, buckets); err != nil {
+		if err := ratelimit.CheckBuckets(ctx, tx, now, buckets...); err != nil {
 			return err
 		}
 		stored, err := postgres.QueryOne[codeRow](ctx, tx, `
@@ -74,9 +73,9 @@ func (i *CodeIssuer) RedeemCode(
 		if err != nil {
 			return err
 		}
-		if subtle.ConstantTimeCompare(stored.CodeHash, i.computeHash("code", email, code)) != 1 {
+		if subtle.ConstantTimeCompare(stored.CodeHash, i.hasher.ComputeHash("code", email, code)) != 1 {
 			mismatchErr = ErrCodeInvalid
-			return insertEvents(ctx, tx, now, buckets)
+			return ratelimit.AddEvent(ctx, tx, now, buckets...)
 		}
 		if _, err := tx.Exec(ctx, "DELETE FROM one_time_codes WHERE email_hash = $1", emailHash); err != nil {
 			return err

@@ -3,6 +3,7 @@ package account
 
 import (
 	"context"
+	"errors"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -10,6 +11,7 @@ import (
 
 	"kinme.app/server/internal/clock"
 	"kinme.app/server/internal/mail"
+	"kinme.app/server/internal/ratelimit"
 )
 
 // DeletionStep clears one package's data about a user, or returns an error to refuse the deletion.
@@ -45,13 +47,11 @@ func NewService(dependencies Dependencies) *Service {
 	}
 }
 
-// DeleteExpiredRows deletes expired sessions, and the expired codes and rate limit events of every
-// CodeIssuer.
+// DeleteExpiredRows deletes expired sessions, rate limit events and codes of every purpose.
 func (s *Service) DeleteExpiredRows(ctx context.Context) error {
 	now := s.clock.Now()
 	batch := &pgx.Batch{}
 	batch.Queue("DELETE FROM sessions WHERE expires_at <= $1", now)
 	batch.Queue("DELETE FROM one_time_codes WHERE expires_at <= $1", now)
-	batch.Queue("DELETE FROM rate_limit_events WHERE expires_at <= $1", now)
-	return s.pool.SendBatch(ctx, batch).Close()
+	return errors.Join(s.pool.SendBatch(ctx, batch).Close(), ratelimit.DeleteExpiredEvents(ctx, s.pool, now))
 }
