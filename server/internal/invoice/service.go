@@ -1,5 +1,39 @@
-// Package invoice is not implemented yet.
+// Package invoice numbers, stores and renders invoices and credit notes.
 package invoice
 
-// Service is not implemented yet.
-type Service struct{}
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"kinme.app/server/internal/pagination"
+	"kinme.app/server/internal/postgres"
+)
+
+// Service reads invoices and credit notes.
+type Service struct {
+	pool *pgxpool.Pool
+}
+
+// NewService returns a Service.
+func NewService(pool *pgxpool.Pool) *Service {
+	return &Service{pool: pool}
+}
+
+// ListUserInvoices returns one page of the user's invoices and credit notes, newest first.
+func (s *Service) ListUserInvoices(
+	ctx context.Context, userID uuid.UUID, cursor string,
+) (pagination.Page[Invoice], error) {
+	return pagination.QueryPage(ctx, s.pool, cursor, Invoice.getCursor, selectInvoices+`
+		WHERE user_id = $4 AND (issued_at, id) < ($1, $2) ORDER BY issued_at DESC, id DESC LIMIT $3`, userID)
+}
+
+// GetUserPDF renders the user's invoice or credit note.
+func (s *Service) GetUserPDF(ctx context.Context, userID, id uuid.UUID) ([]byte, error) {
+	document, err := postgres.QueryOne[Invoice](ctx, s.pool, selectInvoices+"WHERE id = $1 AND user_id = $2", id, userID)
+	if err != nil {
+		return nil, err
+	}
+	return RenderPDF(document)
+}

@@ -4,6 +4,7 @@ package apitest
 
 import (
 	"log/slog"
+	"net/http/httptest"
 	"testing"
 
 	"kinme.app/server/dev/fakerouting"
@@ -12,6 +13,7 @@ import (
 	"kinme.app/server/internal/routing"
 	"kinme.app/server/test/assert"
 	"kinme.app/server/test/fakeclock"
+	"kinme.app/server/test/fakepayment"
 	"kinme.app/server/test/fakesmtp"
 	"kinme.app/server/test/testdb"
 )
@@ -19,11 +21,14 @@ import (
 // StartTime is a new server's time, a Saturday morning.
 const StartTime = "2027-05-01T09:41:00+09:00"
 
+const gatewayKey = "test-gateway-key"
+
 // Server is the assembled app with its stand-ins. Its jobs run only in RunJobs.
 type Server struct {
 	*app.App
-	Clock *fakeclock.Clock
-	Inbox *fakesmtp.Server
+	Clock   *fakeclock.Clock
+	Inbox   *fakesmtp.Server
+	Gateway *fakepayment.Gateway
 }
 
 // NewServer returns a server with an empty database and the fixed routing provider.
@@ -39,11 +44,18 @@ func NewServerWithRouting(tb testing.TB, provider routing.Provider) *Server {
 	assert.NoError(tb, err)
 	tb.Cleanup(inbox.Close)
 	server := &Server{Clock: fakeclock.New(tb, StartTime), Inbox: inbox}
+	server.Gateway = fakepayment.New(fakepayment.Options{
+		Clock: server.Clock, Key: gatewayKey, BaseURL: "https://gateway.example",
+	})
+	gatewayServer := httptest.NewServer(server.Gateway)
+	tb.Cleanup(gatewayServer.Close)
 
 	settings := config.Config{
 		PublicBaseURL:     "https://kinme.example",
 		SMTPURL:           inbox.URL,
 		MailFrom:          "Kinme <no-reply@kinme.example>",
+		PaymentGatewayURL: gatewayServer.URL,
+		PaymentGatewayKey: gatewayKey,
 		AuthCodeKey:       config.GenerateKey(),
 		TicketSigningKeys: []string{config.GenerateKey()},
 	}
