@@ -40,8 +40,7 @@ var baseFiles = Files{
 		"daily,1,1,1,1,1,1,1,20270101,20271231",
 	),
 	"trips.txt": JoinRows("route_id,service_id,trip_id,trip_headsign,direction_id,shape_id", "R1,daily,T1,下田,0,"),
-	"stop_times.txt": JoinRows(
-		StopTimesHeader,
+	"stop_times.txt": JoinStopTimes(
 		"T1,10:00:00,10:00:00,A,10",
 		"T1,10:10:00,10:10:00,B,20",
 		"T1,10:20:00,10:20:00,C,30",
@@ -54,6 +53,11 @@ const StopTimesHeader = "trip_id,arrival_time,departure_time,stop_id,stop_sequen
 // JoinRows returns the content of a file with the given rows.
 func JoinRows(rows ...string) string {
 	return strings.Join(rows, "\n") + "\n"
+}
+
+// JoinStopTimes returns the content of a stop_times.txt with StopTimesHeader and the given rows.
+func JoinStopTimes(rows ...string) string {
+	return StopTimesHeader + "\n" + JoinRows(rows...)
 }
 
 // AppendRows returns the content of the base feed's file with rows added.

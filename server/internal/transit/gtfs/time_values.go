@@ -47,7 +47,7 @@ func (t *table) parseTime(field column) int32 {
 		seconds = ParseTime(width.Fold.String(value))
 	}
 	if seconds == None {
-		t.rejectValue(field, "must be a time as HH:MM:SS, at most "+formatTime(MaxTimeSec))
+		t.rejectValue(field, "must be a time as HH:MM:SS, at most "+FormatTime(MaxTimeSec))
 	}
 	return seconds
 }
@@ -83,9 +83,7 @@ func convertDigits(tens, ones byte) int32 {
 	return int32(tens-'0')*10 + int32(ones-'0')
 }
 
-func formatTime(seconds int32) string {
-	if seconds == None {
-		return ""
-	}
+// FormatTime formats seconds as HH:MM:SS.
+func FormatTime(seconds int32) string {
 	return fmt.Sprintf("%02d:%02d:%02d", seconds/secondsPerHour, seconds/60%60, seconds%60)
 }

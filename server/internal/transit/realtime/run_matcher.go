@@ -17,7 +17,7 @@ const maxStartTimeOffset = 30 * time.Minute
 // runMatcher resolves trip descriptors against one timetable.
 type runMatcher struct {
 	schedule *timetable.Timetable
-	// tripsByStart is built for the first descriptor without a trip_id.
+	// tripsByStart is built on first use, since most messages need only trip ids.
 	tripsByStart map[tripStart][]timetable.TripIndex
 }
 
@@ -26,32 +26,52 @@ type tripStart struct {
 	startTime timetable.Seconds
 }
 
-// findRun returns false unless descriptor identifies exactly one scheduled run. referenceTime
-// stands in for a missing start_date.
-func (m *runMatcher) findRun(
+// listCandidateRuns returns the runs that match descriptor, scheduled or not. referenceTime stands
+// in for a missing start_date.
+func (m *runMatcher) listCandidateRuns(
 	feedID string, descriptor *gtfsrt.TripDescriptor, referenceTime time.Time,
-) (timetable.Run, bool) {
+) []timetable.Run {
 	var runs []timetable.Run
 	for _, trip := range m.findTrips(feedID, descriptor) {
 		run := timetable.Run{Trip: trip, ServiceDate: parseStartDate(descriptor)}
 		if descriptor.GetStartDate() == "" {
 			run.ServiceDate = inferServiceDate(m.schedule, trip, referenceTime)
 		}
-		if m.schedule.IsScheduled(run) {
-			runs = append(runs, run)
+		runs = append(runs, run)
+	}
+	return runs
+}
+
+// listEquivalentRuns returns the runs on the same date with the same route, stops and times.
+func (m *runMatcher) listEquivalentRuns(run timetable.Run) []timetable.Run {
+	isSameStop := func(a, b timetable.TripStop) bool { return a.ChildStop == b.ChildStop && a.Sequence == b.Sequence }
+	var runs []timetable.Run
+	for _, trip := range m.findTripsByStart(m.getTripStart(run.Trip)) {
+		if slices.Equal(m.schedule.Trips[trip].Times, m.schedule.Trips[run.Trip].Times) &&
+			slices.EqualFunc(m.schedule.GetVariant(trip).Stops, m.schedule.GetVariant(run.Trip).Stops, isSameStop) {
+			runs = append(runs, timetable.Run{Trip: trip, ServiceDate: run.ServiceDate})
 		}
 	}
-	if len(runs) != 1 {
+	return runs
+}
+
+// selectScheduledRun returns false unless exactly one of runs is scheduled.
+func (m *runMatcher) selectScheduledRun(runs []timetable.Run) (timetable.Run, bool) {
+	index := slices.IndexFunc(runs, m.schedule.IsScheduled)
+	if index < 0 || slices.ContainsFunc(runs[index+1:], m.schedule.IsScheduled) {
 		return timetable.Run{}, false
 	}
-	return runs[0], true
+	return runs[index], true
 }
 
 // findTrips returns the trips that match descriptor on any date.
 func (m *runMatcher) findTrips(feedID string, descriptor *gtfsrt.TripDescriptor) []timetable.TripIndex {
 	startTime := timetable.Seconds(gtfs.ParseTime(descriptor.GetStartTime()))
 	if descriptor.GetTripId() == "" {
-		return m.findTripsByStart(tripStart{timetable.FormatID(feedID, descriptor.GetRouteId()), startTime}, descriptor)
+		trips := m.findTripsByStart(tripStart{timetable.FormatID(feedID, descriptor.GetRouteId()), startTime})
+		return slices.DeleteFunc(slices.Clone(trips), func(trip timetable.TripIndex) bool {
+			return !matchesDirection(descriptor.DirectionId, m.schedule.GetVariant(trip))
+		})
 	}
 	trips := m.schedule.FindTrips(timetable.FormatID(feedID, descriptor.GetTripId()))
 	if len(trips) <= 1 || startTime == gtfs.None {
@@ -69,18 +89,20 @@ func (m *runMatcher) findTrips(feedID string, descriptor *gtfsrt.TripDescriptor)
 	return nil
 }
 
-func (m *runMatcher) findTripsByStart(start tripStart, descriptor *gtfsrt.TripDescriptor) []timetable.TripIndex {
+func (m *runMatcher) findTripsByStart(start tripStart) []timetable.TripIndex {
 	if m.tripsByStart == nil {
 		m.tripsByStart = map[tripStart][]timetable.TripIndex{}
 		for trip := range timetable.TripIndex(len(m.schedule.Trips)) {
-			startTime, _ := getTimeRange(m.schedule, trip)
-			key := tripStart{m.schedule.GetRoute(trip).ID, startTime}
+			key := m.getTripStart(trip)
 			m.tripsByStart[key] = append(m.tripsByStart[key], trip)
 		}
 	}
-	return slices.DeleteFunc(slices.Clone(m.tripsByStart[start]), func(trip timetable.TripIndex) bool {
-		return !matchesDirection(descriptor.DirectionId, m.schedule.GetVariant(trip))
-	})
+	return m.tripsByStart[start]
+}
+
+func (m *runMatcher) getTripStart(trip timetable.TripIndex) tripStart {
+	startTime, _ := getTimeRange(m.schedule, trip)
+	return tripStart{m.schedule.GetRoute(trip).ID, startTime}
 }
 
 // matchesDirection is true if either side states no direction.

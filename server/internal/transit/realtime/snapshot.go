@@ -76,16 +76,22 @@ func buildSnapshot(
 
 // addTripUpdate ignores added, duplicated and replacement trips, which have no run in the timetable.
 func (b *snapshotBuilder) addTripUpdate(state sourceState, update *gtfsrt.TripUpdate) {
-	run, found := b.findRun(state.feedID, update.GetTrip(), estimateScheduledTime(update, state.message.timestamp))
-	if !found {
-		return
-	}
+	runs := b.listCandidateRuns(state.feedID, update.GetTrip(), estimateScheduledTime(update, state.message.timestamp))
+	run, found := b.selectScheduledRun(runs)
 	switch update.GetTrip().GetScheduleRelationship() {
 	case gtfsrt.TripDescriptor_CANCELED, tripDeleted:
-		b.cancellations.addRun(b.schedule, run, state.message.timestamp)
+		if found {
+			b.cancellations.addRun(b.schedule, run, state.message.timestamp)
+		}
 	case gtfsrt.TripDescriptor_SCHEDULED, gtfsrt.TripDescriptor_UNSCHEDULED:
-		b.cancellations.reinstateRun(b.schedule, run, state.message.timestamp)
-		if state.hasLiveUpdates {
+		if found {
+			b.cancellations.reinstateRun(b.schedule, run, state.message.timestamp)
+		} else if len(runs) == 1 {
+			// A bus on a Sunday sometimes reports the id of the same trip in Saturday's timetable.
+			run, found = b.selectScheduledRun(b.listEquivalentRuns(runs[0]))
+			found = found && len(b.updates[run].Stops) == 0
+		}
+		if found && state.hasLiveUpdates {
 			b.updates[run] = timetable.RunUpdate{Stops: buildStopUpdates(b.schedule, state.feedID, run, update)}
 		}
 	}
