@@ -2,12 +2,18 @@
 package transit
 
 import (
+	"context"
 	"log/slog"
+	"sync"
+	"sync/atomic"
+	"time"
 
 	"kinme.app/server/internal/clock"
 	"kinme.app/server/internal/jobs"
 	"kinme.app/server/internal/routing"
 )
+
+const reloadInterval = 30 * time.Second
 
 // Options configures a Provider.
 type Options struct {
@@ -19,14 +25,31 @@ type Options struct {
 	Logger            *slog.Logger
 }
 
-// Provider is not implemented yet.
-type Provider struct{ routing.Provider }
+// Provider is safe for concurrent use. Each call reads one snapshot, and takes no lock.
+type Provider struct {
+	options Options
+	current atomic.Pointer[snapshot]
+	// updateMutex serialises the replacements of current.
+	updateMutex sync.Mutex
+}
 
-// NewProvider loads every feed in options.Directory.
-func NewProvider(Options) (*Provider, error) { return &Provider{}, nil }
+var _ routing.Provider = (*Provider)(nil)
+
+// NewProvider loads every feed in options.Directory. A broken feed is logged and shown in
+// ListFeedStatuses but is no error, so that it cannot stop the sale and display of passes.
+func NewProvider(options Options) (*Provider, error) {
+	p := &Provider{options: options}
+	p.current.Store(newEmptySnapshot())
+	if err := p.ReloadFeeds(context.Background()); err != nil {
+		return nil, err
+	}
+	return p, nil
+}
 
 // ListJobs returns the jobs that reload the feeds and poll their real-time sources.
-func (*Provider) ListJobs() []jobs.Job { return nil }
+func (p *Provider) ListJobs() []jobs.Job {
+	return []jobs.Job{{Name: "reload_feeds", Interval: reloadInterval, Run: p.ReloadFeeds}}
+}
 
-// SetPOIs is not implemented yet.
-func (*Provider) SetPOIs([]routing.Place) {}
+// ListAlerts implements routing.Provider.
+func (p *Provider) ListAlerts() []routing.Alert { return nil }

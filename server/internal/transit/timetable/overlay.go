@@ -51,31 +51,33 @@ func (u StopUpdate) ApplyTo(scheduled StopTime) StopTime {
 
 // Overlay is an immutable set of real-time changes to one Timetable. A nil *Overlay is empty.
 type Overlay struct {
-	updates map[Run]RunUpdate
+	updates            map[Run]RunUpdate
+	minDelay, maxDelay Seconds
 }
 
 // NewOverlay takes ownership of updates, whose delays must be 0 unless the state is StopLive. It
-// raises delays, also at stops without data, so that no run's expected times decrease.
+// raises delays, also at stops without data, so that no vehicle's expected times decrease.
 func NewOverlay(t *Timetable, updates map[Run]RunUpdate) *Overlay {
 	for run, update := range updates {
-		enforceTimeOrder(t.Trips[run.Trip].Times, update.Stops)
+		enforceTimeOrder(t.Trips[run.Trip].Times, update.Stops, -Day)
 	}
-	return &Overlay{updates: updates}
+	t.delayContinuations(updates)
+	overlay := &Overlay{updates: updates}
+	for _, update := range updates {
+		for _, stop := range update.Stops {
+			overlay.minDelay = min(overlay.minDelay, stop.DepartureDelay)
+			overlay.maxDelay = max(overlay.maxDelay, stop.DepartureDelay)
+		}
+	}
+	return overlay
 }
 
-func enforceTimeOrder(scheduled []StopTime, stops []StopUpdate) {
-	previous := -Day
-	for position := range stops {
-		stop, stopTime := &stops[position], scheduled[position]
-		if stop.State == StopSkipped {
-			// A skipped stop's scheduled time must not hold back a run that is early.
-			stop.ArrivalDelay, stop.DepartureDelay = 0, 0
-			continue
-		}
-		stop.ArrivalDelay = max(stop.ArrivalDelay, previous-stopTime.Arrival)
-		stop.DepartureDelay = max(stop.DepartureDelay, stopTime.Arrival+stop.ArrivalDelay-stopTime.Departure)
-		previous = stopTime.Departure + stop.DepartureDelay
+// getDelayRange returns the least and the greatest departure delay, counting unchanged runs as 0.
+func (o *Overlay) getDelayRange() (minDelay, maxDelay Seconds) {
+	if o == nil {
+		return 0, 0
 	}
+	return o.minDelay, o.maxDelay
 }
 
 // GetUpdate returns the real-time data of run, or the zero RunUpdate.

@@ -14,7 +14,8 @@ type Stop struct {
 	Location
 	ChildStops []ChildStopIndex
 	// Modes is sorted, and is empty if no trip serves the stop.
-	Modes []routing.Mode
+	Modes         []routing.Mode
+	getDepartures func() []scheduledDeparture
 }
 
 // FindStop returns the stop that has a child stop or parent station with the id.

@@ -54,6 +54,7 @@ func New(feeds ...*Feed) *Timetable {
 	t.indexServedStops()
 	t.buildPatterns()
 	t.buildTransfers()
+	t.indexDepartures()
 	return t
 }
 

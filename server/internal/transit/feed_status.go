@@ -1,0 +1,33 @@
+package transit
+
+import (
+	"slices"
+	"strings"
+
+	"kinme.app/server/internal/locale"
+	"kinme.app/server/internal/routing"
+)
+
+// ListFeedStatuses implements routing.Provider.
+func (p *Provider) ListFeedStatuses() []routing.FeedStatus {
+	var statuses []routing.FeedStatus
+	for _, feed := range p.current.Load().feeds {
+		statuses = append(statuses, feed.status)
+	}
+	return statuses
+}
+
+// GetAttribution implements routing.Provider.
+func (p *Provider) GetAttribution() locale.Text {
+	return p.current.Load().attribution
+}
+
+func joinAttributions(feeds []feedState) locale.Text {
+	var english, japanese []string
+	for _, feed := range feeds {
+		if attribution := feed.status.Attribution; !attribution.IsZero() && !slices.Contains(japanese, attribution.Ja) {
+			english, japanese = append(english, attribution.En), append(japanese, attribution.Ja)
+		}
+	}
+	return locale.Text{En: strings.Join(english, " · "), Ja: strings.Join(japanese, "／")}
+}

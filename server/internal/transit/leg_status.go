@@ -1,0 +1,29 @@
+package transit
+
+import (
+	"kinme.app/server/internal/routing"
+	"kinme.app/server/internal/transit/planner"
+)
+
+// GetLegStatus implements routing.Provider.
+func (p *Provider) GetLegStatus(legID string) routing.LegStatus {
+	s := p.current.Load()
+	ride, found := s.findRide(legID)
+	if !found {
+		return routing.LegStatus{State: routing.LegStateUnknown}
+	}
+	return s.getRideStatus(ride)
+}
+
+func (s *snapshot) getRideStatus(ride planner.Ride) routing.LegStatus {
+	update := s.overlay.GetUpdate(ride.Run)
+	if !update.ServesStop(ride.FromPosition) || !update.ServesStop(ride.ToPosition) {
+		return routing.LegStatus{State: routing.LegStateCancelled}
+	}
+	from, to := update.GetStop(ride.FromPosition), update.GetStop(ride.ToPosition)
+	return routing.LegStatus{
+		State:             routing.LegStateRunning,
+		DepartureDelaySec: getDelaySec(from.State, from.DepartureDelay),
+		ArrivalDelaySec:   getDelaySec(to.State, to.ArrivalDelay),
+	}
+}

@@ -1,0 +1,75 @@
+package transit
+
+import (
+	"kinme.app/server/internal/locale"
+	"kinme.app/server/internal/routing"
+	"kinme.app/server/internal/transit/fare"
+	"kinme.app/server/internal/transit/planner"
+	"kinme.app/server/internal/transit/timetable"
+)
+
+// snapshot is an immutable and consistent state of the provider.
+type snapshot struct {
+	*schedule
+	places  *placeIndex
+	overlay *timetable.Overlay
+	// planner searches the expected times of overlay.
+	planner *planner.Planner
+	// changed is closed when a snapshot with another timetable or other real-time data replaces this one.
+	changed chan struct{}
+}
+
+// schedule is the part of a snapshot that changes only when the feeds are reloaded.
+type schedule struct {
+	feeds     []feedState
+	timetable *timetable.Timetable
+	// fares is indexed by timetable.FeedIndex.
+	fares            []*fare.Table
+	scheduledPlanner *planner.Planner
+	stops            []routing.Stop
+	attribution      locale.Text
+}
+
+func newSchedule(feeds []feedState) *schedule {
+	s := &schedule{feeds: feeds, attribution: joinAttributions(feeds)}
+	var compiledFeeds []*timetable.Feed
+	for _, feed := range feeds {
+		if feed.compiled != nil {
+			compiledFeeds = append(compiledFeeds, feed.compiled)
+			s.fares = append(s.fares, feed.fares)
+		}
+	}
+	s.timetable = timetable.New(compiledFeeds...)
+	s.scheduledPlanner = planner.New(s.timetable)
+	s.stops = listServedStops(s.timetable)
+	return s
+}
+
+func newEmptySnapshot() *snapshot {
+	s := &snapshot{places: &placeIndex{}}
+	s.setSchedule(newSchedule(nil))
+	return s
+}
+
+func (s *snapshot) setSchedule(next *schedule) {
+	s.schedule, s.places = next, newPlaceIndex(next.timetable, s.places.pois)
+	s.overlay, s.planner, s.changed = nil, next.scheduledPlanner, make(chan struct{})
+}
+
+// updateSnapshot applies change to a copy of the current snapshot and publishes the copy.
+func (p *Provider) updateSnapshot(change func(next *snapshot)) {
+	p.updateMutex.Lock()
+	defer p.updateMutex.Unlock()
+	previous := p.current.Load()
+	next := *previous
+	change(&next)
+	p.current.Store(&next)
+	if next.changed != previous.changed {
+		close(previous.changed)
+	}
+}
+
+// WatchChanges implements routing.Provider.
+func (p *Provider) WatchChanges() <-chan struct{} {
+	return p.current.Load().changed
+}
