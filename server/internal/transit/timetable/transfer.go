@@ -32,7 +32,7 @@ func (t *Timetable) buildTransfers() {
 		}
 		for _, footpath := range t.listTransferFootpaths(node.ChildStop, rules) {
 			for _, to := range t.ChildStops[footpath.ChildStop].Nodes {
-				rule := selectRule(rules, t.Nodes[to].selector)
+				rule := selectRule(rules, t.Nodes[to].selector, footpath.Walk)
 				if rule.transferType != gtfs.TransferForbidden {
 					node.Transfers = append(node.Transfers, Transfer{To: to, Duration: rule.getDuration(footpath.Walk)})
 				}
@@ -54,9 +54,12 @@ func (t *Timetable) listTransferFootpaths(from ChildStopIndex, rules []transferR
 	return footpaths
 }
 
-// selectRule returns the most specific of rules that leads to the trips in to, or else the default.
-func selectRule(rules []transferRule, to tripSelector) transferRule {
+// selectRule returns the most specific of rules that leads to the trips in to, or else walk's default.
+func selectRule(rules []transferRule, to tripSelector, walk geo.Estimate) transferRule {
 	selected := transferRule{transferType: gtfs.TransferRecommended, specificity: -1}
+	if walk.DistanceMeters > MaxStopWalkMeters {
+		selected.transferType = gtfs.TransferForbidden
+	}
 	for _, rule := range rules {
 		if rule.specificity > selected.specificity && rule.to.includes(to) {
 			selected = rule

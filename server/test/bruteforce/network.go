@@ -1,0 +1,110 @@
+package bruteforce
+
+import (
+	"math"
+	"slices"
+
+	"kinme.app/server/internal/geo"
+	"kinme.app/server/internal/transit/gtfs"
+)
+
+const (
+	maxTransferMeters = 400
+	changeSec         = 120
+)
+
+// Network is a feed with the pairs of stops between which a transfer may be possible.
+type Network struct {
+	feed      *gtfs.Feed
+	neighbors [][]gtfs.StopIndex
+}
+
+// NewNetwork compares every pair of stops in feed.
+func NewNetwork(feed *gtfs.Feed) *Network {
+	n := &Network{feed: feed, neighbors: make([][]gtfs.StopIndex, len(feed.Stops))}
+	for a := range gtfs.StopIndex(len(feed.Stops)) {
+		n.neighbors[a] = append(n.neighbors[a], a)
+		for b := range a {
+			if n.isNeighbor(a, b) {
+				n.neighbors[a], n.neighbors[b] = append(n.neighbors[a], b), append(n.neighbors[b], a)
+			}
+		}
+	}
+	return n
+}
+
+func (n *Network) isNeighbor(a, b gtfs.StopIndex) bool {
+	from, to := n.feed.Stops[a].Position, n.feed.Stops[b].Position
+	// 0.01 degrees of latitude are more than 1 km.
+	if math.Abs(from.Lat-to.Lat) < 0.01 && geo.EstimateWalk(from, to).DistanceMeters <= maxTransferMeters {
+		return true
+	}
+	return slices.ContainsFunc(n.feed.Transfers, func(rule gtfs.Transfer) bool {
+		return n.isAt(a, rule.FromStop) && n.isAt(b, rule.ToStop) || n.isAt(b, rule.FromStop) && n.isAt(a, rule.ToStop)
+	})
+}
+
+func (n *Network) isAt(stop, ruleStop gtfs.StopIndex) bool {
+	return ruleStop != gtfs.None && (stop == ruleStop || n.feed.Stops[stop].Parent == ruleStop)
+}
+
+// ListWalkSec returns the shortest walk, in whole minutes, from any of positions to each stop in range.
+func (n *Network) ListWalkSec(positions []geo.Point, maxMeters float64) map[gtfs.StopIndex]int64 {
+	walkSec := map[gtfs.StopIndex]int64{}
+	for stop := range gtfs.StopIndex(len(n.feed.Stops)) {
+		for _, position := range positions {
+			walk := geo.EstimateWalk(position, n.feed.Stops[stop].Position)
+			durationSec := int64(math.Ceil(walk.Duration.Minutes())) * 60
+			if known, found := walkSec[stop]; walk.DistanceMeters <= maxMeters && (!found || durationSec < known) {
+				walkSec[stop] = durationSec
+			}
+		}
+	}
+	return walkSec
+}
+
+// GetTransferSec returns the time that a change between two trips needs, or Unreachable.
+func (n *Network) GetTransferSec(
+	fromStop gtfs.StopIndex, fromTrip gtfs.TripIndex, toStop gtfs.StopIndex, toTrip gtfs.TripIndex,
+) int64 {
+	var best *gtfs.Transfer
+	for index := range n.feed.Transfers {
+		rule := &n.feed.Transfers[index]
+		if rule.Type <= gtfs.TransferForbidden && n.isAt(fromStop, rule.FromStop) && n.isAt(toStop, rule.ToStop) &&
+			n.isSelected(fromTrip, rule.FromRoute, rule.FromTrip) && n.isSelected(toTrip, rule.ToRoute, rule.ToTrip) &&
+			(best == nil || slices.Compare(n.getRank(rule), n.getRank(best)) > 0) {
+			best = rule
+		}
+	}
+	walk := geo.EstimateWalk(n.feed.Stops[fromStop].Position, n.feed.Stops[toStop].Position)
+	switch {
+	case best == nil && walk.DistanceMeters > maxTransferMeters, best != nil && best.Type == gtfs.TransferForbidden:
+		return Unreachable
+	case best != nil && best.Type == gtfs.TransferTimed:
+		return 0
+	case best != nil && best.Type == gtfs.TransferMinimumTime && best.MinTransferSec != gtfs.None:
+		return int64(best.MinTransferSec)
+	default:
+		return changeSec + int64(walk.Duration.Seconds())
+	}
+}
+
+func (n *Network) isSelected(trip gtfs.TripIndex, ruleRoute gtfs.RouteIndex, ruleTrip gtfs.TripIndex) bool {
+	if ruleTrip != gtfs.None {
+		return ruleTrip == trip
+	}
+	return ruleRoute == gtfs.None || ruleRoute == n.feed.Trips[trip].Route
+}
+
+// getRank returns how many trips, routes and child stops a rule names.
+func (n *Network) getRank(rule *gtfs.Transfer) []int {
+	countTrue := func(values ...bool) int {
+		return len(slices.DeleteFunc(values, func(value bool) bool { return !value }))
+	}
+	hasFromTrip, hasToTrip := rule.FromTrip != gtfs.None, rule.ToTrip != gtfs.None
+	return []int{
+		countTrue(hasFromTrip, hasToTrip),
+		countTrue(!hasFromTrip && rule.FromRoute != gtfs.None, !hasToTrip && rule.ToRoute != gtfs.None),
+		countTrue(!n.feed.Stops[rule.FromStop].IsStation, !n.feed.Stops[rule.ToStop].IsStation),
+	}
+}
