@@ -4,12 +4,15 @@ package main
 
 import (
 	"context"
+	"crypto/rand"
+	"errors"
 	"fmt"
 	"log/slog"
 	"net"
 	"net/http"
 	"os"
 	"os/signal"
+	"strings"
 	"syscall"
 
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -31,10 +34,14 @@ func main() {
 	}
 }
 
-func runServer(ctx context.Context) error {
+func runServer(ctx context.Context) (err error) {
 	database, err := devdatabase.FromEnvironment()
 	if err != nil {
 		return err
+	}
+	if os.Getenv("DEV_TEMPORARY_DATABASE") == "true" {
+		database = database.WithName("kinme_temporary_" + strings.ToLower(rand.Text()))
+		defer func() { err = errors.Join(err, database.Drop(context.WithoutCancel(ctx))) }()
 	}
 	pool, err := prepareDatabase(ctx, database)
 	if err != nil {

@@ -1,0 +1,10 @@
+import { createResponse } from './responses';
+
+export const invoicesResource = {
+  createState: () => ({ invoices: [] }),
+
+  routes: {
+    'GET /invoices': ({ state, user }) =>
+      createResponse({ items: state.invoices.filter(({ userId }) => userId === user.id) }),
+  },
+};

@@ -1,0 +1,3 @@
+export function CardFormView() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { useConnectivityStore } from './useStores';
+
+export function useConnectivity() {
+  return { isOffline: useConnectivityStore((state) => state.isOffline) };
+}

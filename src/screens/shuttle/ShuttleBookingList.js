@@ -1,0 +1,3 @@
+export function ShuttleBookingList() {
+  return null;
+}

@@ -1,0 +1,7 @@
+/**
+ * @param {import('./apiClient').ApiClient} api
+ * @returns {Promise<import('./schema').components['schemas']['ServerTime']>}
+ */
+export function getServerTime(api) {
+  return api.sendRequest('get', '/time');
+}

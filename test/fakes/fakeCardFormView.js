@@ -1,0 +1,5 @@
+export function createFakeCardFormView(_backend) {
+  return function FakeCardFormView() {
+    return null;
+  };
+}
