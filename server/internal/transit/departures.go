@@ -17,16 +17,17 @@ func (p *Provider) ListDepartures(stopID string, from time.Time) (routing.Depart
 	if !found {
 		return routing.DepartureList{}, apperror.ErrNotFound.WithReason("stop %q does not exist", stopID)
 	}
-	departures := s.timetable.ListDepartures(stop, from, maxDepartureCount, s.overlay)
+	departures := s.timetable.ListDepartures(stop, from, maxDepartureCount, s.realtime.Overlay)
 	list := routing.DepartureList{
 		Stop:       newStop(s.timetable.Stops[stop]),
 		Departures: make([]routing.Departure, len(departures)),
+		AlertIDs:   s.realtime.FindStopAlertIDs(stop, from),
 	}
 	for index, departure := range departures {
 		list.Departures[index] = s.newDeparture(departure)
 	}
 	if len(departures) > 0 {
-		if lastTime, found := s.timetable.FindLastDepartureTime(stop, departures[0].Run.ServiceDate, s.overlay); found {
+		if lastTime, found := s.timetable.FindLastDepartureTime(stop, departures[0].Run.ServiceDate, s.realtime.Overlay); found {
 			list.LastDepartureTime = &lastTime
 		}
 	}
@@ -37,7 +38,7 @@ func (s *snapshot) newDeparture(source timetable.Departure) routing.Departure {
 	trip, position := source.Run.Trip, source.Position
 	tripStop := &s.timetable.GetVariant(trip).Stops[position]
 	childStop := &s.timetable.ChildStops[tripStop.ChildStop]
-	update := s.overlay.GetUpdate(source.Run)
+	update := s.realtime.Overlay.GetUpdate(source.Run)
 	departure := routing.Departure{
 		StopID:       childStop.ID,
 		Mode:         s.timetable.GetRoute(trip).Mode,
@@ -48,6 +49,7 @@ func (s *snapshot) newDeparture(source timetable.Departure) routing.Departure {
 		Cancelled:    !update.ServesStop(position),
 		LastOfDay:    source.LastOfDay,
 		BoardingNote: tripStop.BoardingNote,
+		AlertIDs:     s.realtime.FindDepartureAlertIDs(source.Run, position),
 	}
 	if stopUpdate := update.GetStop(position); stopUpdate.State == timetable.StopLive && !departure.Cancelled {
 		departure.Realtime = new(departure.Scheduled.Add(stopUpdate.DepartureDelay.ToDuration()))

@@ -10,11 +10,18 @@ import (
 
 // ListFeedStatuses implements routing.Provider.
 func (p *Provider) ListFeedStatuses() []routing.FeedStatus {
+	s := p.current.Load()
 	var statuses []routing.FeedStatus
-	for _, feed := range p.current.Load().feeds {
+	for _, feed := range s.feeds {
+		feed.status.RealtimeTimestamp, feed.status.HasRealtimeSource = s.realtime.GetFeedTimestamp(feed.status.ID)
 		statuses = append(statuses, feed.status)
 	}
 	return statuses
+}
+
+// ListAlerts implements routing.Provider.
+func (p *Provider) ListAlerts() []routing.Alert {
+	return p.current.Load().realtime.ListAlerts(p.options.Clock.Now())
 }
 
 // GetAttribution implements routing.Provider.

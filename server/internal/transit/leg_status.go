@@ -16,14 +16,16 @@ func (p *Provider) GetLegStatus(legID string) routing.LegStatus {
 }
 
 func (s *snapshot) getRideStatus(ride planner.Ride) routing.LegStatus {
-	update := s.overlay.GetUpdate(ride.Run)
+	update := s.realtime.Overlay.GetUpdate(ride.Run)
+	alertIDs := s.realtime.FindRideAlertIDs(ride.Run, ride.FromPosition, ride.ToPosition)
 	if !update.ServesStop(ride.FromPosition) || !update.ServesStop(ride.ToPosition) {
-		return routing.LegStatus{State: routing.LegStateCancelled}
+		return routing.LegStatus{State: routing.LegStateCancelled, AlertIDs: alertIDs}
 	}
 	from, to := update.GetStop(ride.FromPosition), update.GetStop(ride.ToPosition)
 	return routing.LegStatus{
 		State:             routing.LegStateRunning,
 		DepartureDelaySec: getDelaySec(from.State, from.DepartureDelay),
 		ArrivalDelaySec:   getDelaySec(to.State, to.ArrivalDelay),
+		AlertIDs:          alertIDs,
 	}
 }

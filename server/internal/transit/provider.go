@@ -11,6 +11,7 @@ import (
 	"kinme.app/server/internal/clock"
 	"kinme.app/server/internal/jobs"
 	"kinme.app/server/internal/routing"
+	"kinme.app/server/internal/transit/realtime"
 )
 
 const reloadInterval = 30 * time.Second
@@ -28,6 +29,7 @@ type Options struct {
 // Provider is safe for concurrent use. Each call reads one snapshot, and takes no lock.
 type Provider struct {
 	options Options
+	poller  *realtime.Poller
 	current atomic.Pointer[snapshot]
 	// updateMutex serialises the replacements of current.
 	updateMutex sync.Mutex
@@ -38,9 +40,9 @@ var _ routing.Provider = (*Provider)(nil)
 // NewProvider loads every feed in options.Directory. A broken feed is logged and shown in
 // ListFeedStatuses but is no error, so that it cannot stop the sale and display of passes.
 func NewProvider(options Options) (*Provider, error) {
-	p := &Provider{options: options}
-	p.current.Store(newEmptySnapshot())
-	if err := p.ReloadFeeds(context.Background()); err != nil {
+	p := &Provider{options: options, poller: realtime.NewPoller(options.Clock)}
+	p.current.Store(newEmptySnapshot(p.poller))
+	if err := p.reloadFeeds(context.Background()); err != nil {
 		return nil, err
 	}
 	return p, nil
@@ -48,8 +50,15 @@ func NewProvider(options Options) (*Provider, error) {
 
 // ListJobs returns the jobs that reload the feeds and poll their real-time sources.
 func (p *Provider) ListJobs() []jobs.Job {
-	return []jobs.Job{{Name: "reload_feeds", Interval: reloadInterval, Run: p.ReloadFeeds}}
+	return []jobs.Job{
+		{Name: "reload feeds", Interval: reloadInterval, Run: p.reloadFeeds},
+		{Name: "poll real-time sources", Interval: realtime.TickInterval, Run: p.poller.PollSources},
+		{Name: "apply real-time data", Interval: realtime.TickInterval, Run: p.applyRealtimeData},
+	}
 }
 
-// ListAlerts implements routing.Provider.
-func (p *Provider) ListAlerts() []routing.Alert { return nil }
+// applyRealtimeData is a job of its own, so that a slow source cannot delay the expiry of live values.
+func (p *Provider) applyRealtimeData(context.Context) error {
+	p.updateSnapshot(func(s *snapshot) { s.refreshRealtime(p.poller) })
+	return nil
+}

@@ -2,11 +2,13 @@ package transit
 
 import (
 	"context"
+	"errors"
 	"slices"
 
 	"kinme.app/server/internal/routing"
 	"kinme.app/server/internal/transit/fare"
 	"kinme.app/server/internal/transit/gtfs"
+	"kinme.app/server/internal/transit/realtime"
 	"kinme.app/server/internal/transit/timetable"
 )
 
@@ -19,9 +21,27 @@ type feedState struct {
 	fares    *fare.Table
 }
 
-// ReloadFeeds loads the feeds that changed on disk and swaps the new timetable in. A feed that fails
-// to load keeps serving its previous version. It must not be called concurrently with itself.
-func (p *Provider) ReloadFeeds(ctx context.Context) error {
+// reloadFeeds must not be called concurrently with itself.
+func (p *Provider) reloadFeeds(ctx context.Context) error {
+	return errors.Join(p.reloadRealtimeURLs(), p.reloadTimetable(ctx))
+}
+
+// reloadRealtimeURLs keeps the previous sources if realtime.json is invalid.
+func (p *Provider) reloadRealtimeURLs() error {
+	urlsByFeedID, err := realtime.ReadConfig(p.options.Directory)
+	if err != nil {
+		return err
+	}
+	for feedID, urls := range p.options.ExtraRealtimeURLs {
+		urlsByFeedID[feedID] = append(urlsByFeedID[feedID], urls...)
+	}
+	p.poller.SetURLs(urlsByFeedID)
+	return nil
+}
+
+// reloadTimetable loads the feeds that changed on disk and swaps the new timetable in. A feed that
+// fails to load keeps serving its previous version.
+func (p *Provider) reloadTimetable(ctx context.Context) error {
 	sources, err := listFeedSources(p.options.Directory)
 	if err != nil {
 		return err
@@ -39,7 +59,7 @@ func (p *Provider) ReloadFeeds(ctx context.Context) error {
 	}
 	if !slices.Equal(feeds, previousFeeds) {
 		next := newSchedule(feeds)
-		p.updateSnapshot(func(s *snapshot) { s.setSchedule(next) })
+		p.updateSnapshot(func(s *snapshot) { s.setSchedule(next, p.poller) })
 	}
 	return nil
 }

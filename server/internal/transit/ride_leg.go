@@ -43,7 +43,7 @@ func (s *snapshot) newTrip(trip timetable.TripIndex, position int) routing.Trip 
 // listIntermediateStops leaves out the stops that the vehicle passes without serving.
 func (s *snapshot) listIntermediateStops(ride planner.Ride) []routing.IntermediateStop {
 	times, variant := s.timetable.Trips[ride.Run.Trip].Times, s.timetable.GetVariant(ride.Run.Trip)
-	update := s.overlay.GetUpdate(ride.Run)
+	update := s.realtime.Overlay.GetUpdate(ride.Run)
 	stops := make([]routing.IntermediateStop, 0, ride.ToPosition-ride.FromPosition-1)
 	for position := ride.FromPosition + 1; position < ride.ToPosition; position++ {
 		tripStop, stopUpdate := &variant.Stops[position], update.GetStop(position)

@@ -5,15 +5,16 @@ import (
 	"kinme.app/server/internal/routing"
 	"kinme.app/server/internal/transit/fare"
 	"kinme.app/server/internal/transit/planner"
+	"kinme.app/server/internal/transit/realtime"
 	"kinme.app/server/internal/transit/timetable"
 )
 
 // snapshot is an immutable and consistent state of the provider.
 type snapshot struct {
 	*schedule
-	places  *placeIndex
-	overlay *timetable.Overlay
-	// planner searches the expected times of overlay.
+	places   *placeIndex
+	realtime *realtime.Snapshot
+	// planner searches the expected times of realtime.
 	planner *planner.Planner
 	// changed is closed when a snapshot with another timetable or other real-time data replaces this one.
 	changed chan struct{}
@@ -45,15 +46,21 @@ func newSchedule(feeds []feedState) *schedule {
 	return s
 }
 
-func newEmptySnapshot() *snapshot {
+func newEmptySnapshot(poller *realtime.Poller) *snapshot {
 	s := &snapshot{places: &placeIndex{}}
-	s.setSchedule(newSchedule(nil))
+	s.setSchedule(newSchedule(nil), poller)
 	return s
 }
 
-func (s *snapshot) setSchedule(next *schedule) {
+func (s *snapshot) setSchedule(next *schedule, poller *realtime.Poller) {
 	s.schedule, s.places = next, newPlaceIndex(next.timetable, s.places.pois)
-	s.overlay, s.planner, s.changed = nil, next.scheduledPlanner, make(chan struct{})
+	s.refreshRealtime(poller)
+}
+
+func (s *snapshot) refreshRealtime(poller *realtime.Poller) {
+	if latest := poller.UpdateSnapshot(s.timetable); latest != s.realtime {
+		s.realtime, s.planner, s.changed = latest, s.scheduledPlanner.WithOverlay(latest.Overlay), make(chan struct{})
+	}
 }
 
 // updateSnapshot applies change to a copy of the current snapshot and publishes the copy.

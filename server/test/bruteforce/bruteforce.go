@@ -7,6 +7,7 @@ import (
 	"math"
 	"slices"
 
+	"kinme.app/server/internal/clock"
 	"kinme.app/server/internal/routing"
 	"kinme.app/server/internal/transit/gtfs"
 )
@@ -14,12 +15,13 @@ import (
 // Unreachable is the arrival time of a journey that does not exist.
 const Unreachable int64 = math.MaxInt64 / 2
 
-// Query is the runs that may be ridden between an origin and a destination.
+// Query is an origin, a destination and what may be ridden between them.
 type Query struct {
-	Runs []*Run
 	// AccessSec and EgressSec hold the durations of the walks from the origin and to the destination.
 	AccessSec, EgressSec map[gtfs.StopIndex]int64
 	Coverages            []routing.Coverage
+	// OnlyDate, unless zero, limits the search to the runs of one service date.
+	OnlyDate clock.Date
 }
 
 type arrival struct {
@@ -31,20 +33,19 @@ type search struct {
 	*Network
 	Query
 	startTime int64
-	// arrivals holds every alighting of the previous round by stop, and is nil in the first round.
+	runs      []*run
+	// arrivals holds the alightings of the previous round by stop, and is nil in the first round.
 	arrivals, nextArrivals [][]arrival
 	// nearbyArrivalTimes holds the earliest of arrivals at each stop's neighbours.
 	nearbyArrivalTimes []int64
-	isContinued        map[*Run]bool
+	isContinued        map[*run]bool
 }
 
 // FindArrivalTimes returns, for each count from 0 to maxRideCount, the earliest arrival with at most
 // that many rides for a start at startTime or later. An arrival after endTime is Unreachable.
 func (n *Network) FindArrivalTimes(query Query, startTime, endTime int64, maxRideCount int) []int64 {
-	query.Runs = slices.DeleteFunc(slices.Clone(query.Runs), func(run *Run) bool {
-		return run.lastTime < startTime || run.firstTime > endTime
-	})
-	s := &search{Network: n, Query: query, startTime: startTime, isContinued: map[*Run]bool{}}
+	s := &search{Network: n, Query: query, startTime: startTime, isContinued: map[*run]bool{}}
+	s.runs = n.listRuns(startTime, endTime, query.OnlyDate)
 	arrivalTimes := []int64{Unreachable}
 	for range maxRideCount {
 		s.rideAllRuns()
@@ -63,10 +64,10 @@ func (n *Network) FindArrivalTimes(query Query, startTime, endTime int64, maxRid
 
 func (s *search) rideAllRuns() {
 	s.nextArrivals = make([][]arrival, len(s.feed.Stops))
-	for _, run := range s.Runs {
-		for position, stop := range run.stops {
-			if stop.canBoard && s.canReach(run, stop) {
-				s.ride(run, position)
+	for _, r := range s.runs {
+		for position, stop := range r.stops {
+			if stop.canBoard && s.canReach(r, stop) {
+				s.ride(r, position)
 				if len(s.Coverages) == 0 {
 					break
 				}
@@ -85,7 +86,7 @@ func (s *search) rideAllRuns() {
 	}
 }
 
-func (s *search) canReach(run *Run, stop runStop) bool {
+func (s *search) canReach(r *run, stop runStop) bool {
 	if s.arrivals == nil {
 		accessSec, found := s.AccessSec[stop.stop]
 		return found && s.startTime+accessSec <= stop.departure
@@ -95,7 +96,7 @@ func (s *search) canReach(run *Run, stop runStop) bool {
 	}
 	for _, neighbor := range s.neighbors[stop.stop] {
 		for _, a := range s.arrivals[neighbor] {
-			if a.time <= stop.departure && a.time+s.GetTransferSec(neighbor, a.trip, stop.stop, run.trip) <= stop.departure {
+			if a.time <= stop.departure && a.time+s.GetTransferSec(neighbor, a.trip, stop.stop, r.trip) <= stop.departure {
 				return true
 			}
 		}
@@ -103,27 +104,41 @@ func (s *search) canReach(run *Run, stop runStop) bool {
 	return false
 }
 
-func (s *search) ride(run *Run, from int) {
-	for _, stop := range run.stops[from+1:] {
-		if stop.canAlight && s.isCovered(run, run.stops[from], stop) {
-			s.nextArrivals[stop.stop] = append(s.nextArrivals[stop.stop], arrival{stop.arrival, run.trip})
+func (s *search) ride(r *run, from int) {
+	for _, stop := range r.stops[from+1:] {
+		if stop.canAlight && s.isCovered(r, r.stops[from], stop) {
+			s.addArrival(stop.stop, arrival{stop.arrival, r.trip})
 		}
 	}
-	last := len(run.stops) - 1
-	if from == last || !s.isCovered(run, run.stops[from], run.stops[last]) {
+	last := len(r.stops) - 1
+	if from == last || !s.isCovered(r, r.stops[from], r.stops[last]) {
 		return
 	}
-	for _, next := range run.continuations {
-		if !s.isContinued[next] {
-			s.isContinued[next] = true
-			s.ride(next, 0)
+	for _, rule := range s.feed.Transfers {
+		if rule.Type != gtfs.TransferInSeat || rule.FromTrip != r.trip {
+			continue
+		}
+		for _, next := range s.runs {
+			if next.trip == rule.ToTrip && s.isSameVehicle(r, next) && !s.isContinued[next] {
+				s.isContinued[next] = true
+				s.ride(next, 0)
+			}
 		}
 	}
 }
 
-func (s *search) isCovered(run *Run, from, to runStop) bool {
+// addArrival keeps only a stop's earliest arrival in a feed whose transfers cannot depend on the trip.
+func (s *search) addArrival(stop gtfs.StopIndex, added arrival) {
+	if known := s.nextArrivals[stop]; len(known) == 0 || len(s.feed.Transfers) > 0 {
+		s.nextArrivals[stop] = append(known, added)
+	} else if added.time < known[0].time {
+		known[0] = added
+	}
+}
+
+func (s *search) isCovered(r *run, from, to runStop) bool {
 	return len(s.Coverages) == 0 || slices.ContainsFunc(s.Coverages, func(coverage routing.Coverage) bool {
-		mode := s.feed.Routes[s.feed.Trips[run.trip].Route].Mode
+		mode := s.feed.Routes[s.feed.Trips[r.trip].Route].Mode
 		return coverage.CoversStop(mode, s.feed.Stops[from.stop].Position) &&
 			coverage.CoversStop(mode, s.feed.Stops[to.stop].Position)
 	})

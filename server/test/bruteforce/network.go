@@ -4,6 +4,7 @@ import (
 	"math"
 	"slices"
 
+	"kinme.app/server/internal/clock"
 	"kinme.app/server/internal/geo"
 	"kinme.app/server/internal/transit/gtfs"
 )
@@ -15,13 +16,21 @@ const (
 
 // Network is a feed with the pairs of stops between which a transfer may be possible.
 type Network struct {
-	feed      *gtfs.Feed
-	neighbors [][]gtfs.StopIndex
+	feed          *gtfs.Feed
+	neighbors     [][]gtfs.StopIndex
+	getChange     ChangeSource
+	latestTimeSec int64
+	runsByDate    map[clock.Date][]*run
 }
 
-// NewNetwork compares every pair of stops in feed.
-func NewNetwork(feed *gtfs.Feed) *Network {
-	n := &Network{feed: feed, neighbors: make([][]gtfs.StopIndex, len(feed.Stops))}
+// NewNetwork compares every pair of stops in feed. getChange may be nil.
+func NewNetwork(feed *gtfs.Feed, getChange ChangeSource) *Network {
+	n := &Network{feed: feed, getChange: getChange, runsByDate: map[clock.Date][]*run{}}
+	for _, trip := range feed.Trips {
+		lastTime := int64(trip.StopTimes[len(trip.StopTimes)-1].Departure)
+		n.latestTimeSec = max(n.latestTimeSec, slices.Max(listStartOffsets(&trip))+lastTime)
+	}
+	n.neighbors = make([][]gtfs.StopIndex, len(feed.Stops))
 	for a := range gtfs.StopIndex(len(feed.Stops)) {
 		n.neighbors[a] = append(n.neighbors[a], a)
 		for b := range a {
@@ -35,13 +44,19 @@ func NewNetwork(feed *gtfs.Feed) *Network {
 
 func (n *Network) isNeighbor(a, b gtfs.StopIndex) bool {
 	from, to := n.feed.Stops[a].Position, n.feed.Stops[b].Position
-	// 0.01 degrees of latitude are more than 1 km.
-	if math.Abs(from.Lat-to.Lat) < 0.01 && geo.EstimateWalk(from, to).DistanceMeters <= maxTransferMeters {
+	if isWithinWalk(from, to, maxTransferMeters) {
 		return true
 	}
 	return slices.ContainsFunc(n.feed.Transfers, func(rule gtfs.Transfer) bool {
 		return n.isAt(a, rule.FromStop) && n.isAt(b, rule.ToStop) || n.isAt(b, rule.FromStop) && n.isAt(a, rule.ToStop)
 	})
+}
+
+func isWithinWalk(from, to geo.Point, maxMeters float64) bool {
+	// In Japan, a degree of latitude or longitude is longer than this.
+	const metersPerDegree = 70_000
+	return max(math.Abs(from.Lat-to.Lat), math.Abs(from.Lng-to.Lng))*metersPerDegree <= maxMeters &&
+		geo.EstimateWalk(from, to).DistanceMeters <= maxMeters
 }
 
 func (n *Network) isAt(stop, ruleStop gtfs.StopIndex) bool {
@@ -53,9 +68,12 @@ func (n *Network) ListWalkSec(positions []geo.Point, maxMeters float64) map[gtfs
 	walkSec := map[gtfs.StopIndex]int64{}
 	for stop := range gtfs.StopIndex(len(n.feed.Stops)) {
 		for _, position := range positions {
+			if !isWithinWalk(position, n.feed.Stops[stop].Position, maxMeters) {
+				continue
+			}
 			walk := geo.EstimateWalk(position, n.feed.Stops[stop].Position)
 			durationSec := int64(math.Ceil(walk.Duration.Minutes())) * 60
-			if known, found := walkSec[stop]; walk.DistanceMeters <= maxMeters && (!found || durationSec < known) {
+			if known, found := walkSec[stop]; !found || durationSec < known {
 				walkSec[stop] = durationSec
 			}
 		}

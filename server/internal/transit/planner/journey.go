@@ -56,10 +56,18 @@ func (r *request) completeJourney(terminals terminalPair, result outcome) *journ
 		terminals:     terminals,
 		rides:         forwardSearch.traceRides(),
 	}
-	for index, next := range j.rides[1:] {
-		j.longestWait = max(j.longestWait, next.getDeparture()-j.rides[index].getArrival())
-	}
+	departureTime, arrivalTime := r.direction.orientInterval(j.startTime, j.endTime)
+	j.longestWait = getLongestWait(j.rides, departureTime, arrivalTime)
 	return j
+}
+
+// getLongestWait returns the longest time that a journey spends off its buses and trains.
+func getLongestWait(rides []ride, departureTime, arrivalTime seconds) seconds {
+	longest, waitStart := seconds(0), departureTime
+	for _, next := range rides {
+		longest, waitStart = max(longest, next.getDeparture()-waitStart), next.getArrival()
+	}
+	return max(longest, arrivalTime-waitStart)
 }
 
 // retraceOutcome runs s in the opposite direction from the end of an outcome of finished. No fewer

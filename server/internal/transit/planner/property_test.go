@@ -99,7 +99,7 @@ func TestItinerariesAgreeWithBruteForceInBothDirections(t *testing.T) {
 	for name, s := range scenarios {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
-			runScenario(t, s, func(r *reference, query planner.Query) bool { return r.checkQuery(t, query) > 0 })
+			runScenario(t, s, func(r *reference, query planner.Query) bool { return r.checkQuery(t, query) })
 		})
 	}
 }

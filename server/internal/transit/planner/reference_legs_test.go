@@ -4,6 +4,7 @@ import (
 	"errors"
 	"fmt"
 	"slices"
+	"testing"
 
 	"kinme.app/server/internal/routing"
 	"kinme.app/server/internal/transit/gtfs"
@@ -11,8 +12,18 @@ import (
 	"kinme.app/server/test/bruteforce"
 )
 
-// validateLegs returns an error unless a passenger can travel the legs as the itinerary says.
-func (r *reference) validateLegs(query planner.Query, search bruteforce.Query, itinerary planner.Itinerary) error {
+// checkLegs checks that a passenger can travel the legs as the itinerary says.
+func (r *reference) checkLegs(t *testing.T, search bruteforce.Query, itinerary planner.Itinerary) {
+	t.Helper()
+	if isPlainWalk(itinerary) {
+		return
+	}
+	if err := r.validateLegs(search, itinerary); err != nil {
+		t.Errorf("%s: %v", r.formatItinerary(itinerary), err)
+	}
+}
+
+func (r *reference) validateLegs(search bruteforce.Query, itinerary planner.Itinerary) error {
 	var rides []planner.Leg
 	previousTime := itinerary.Depart
 	for index, leg := range itinerary.Legs {
@@ -21,7 +32,7 @@ func (r *reference) validateLegs(query planner.Query, search bruteforce.Query, i
 		}
 		previousTime = leg.Arrive
 		if leg.Ride != nil {
-			if err := r.validateRide(query, leg); err != nil {
+			if err := r.validateRide(search.Coverages, leg); err != nil {
 				return fmt.Errorf("leg %d: %w", index, err)
 			}
 			rides = append(rides, leg)
@@ -38,9 +49,9 @@ func (r *reference) validateLegs(query planner.Query, search bruteforce.Query, i
 	return r.validateTransfers(rides, itinerary.TransferCount)
 }
 
-func (r *reference) validateRide(query planner.Query, leg planner.Leg) error {
+func (r *reference) validateRide(coverages []routing.Coverage, leg planner.Leg) error {
 	stopTimes, update := r.feed.Trips[r.getSourceTrip(leg)].StopTimes, r.overlay.GetUpdate(leg.Ride.Run)
-	isCovered := len(query.Coverages) == 0 || slices.ContainsFunc(query.Coverages, func(c routing.Coverage) bool {
+	isCovered := len(coverages) == 0 || slices.ContainsFunc(coverages, func(c routing.Coverage) bool {
 		return c.CoversStop(leg.Mode, leg.From.Position) && c.CoversStop(leg.Mode, leg.To.Position)
 	})
 	switch from, to := leg.Ride.FromPosition, leg.Ride.ToPosition; {

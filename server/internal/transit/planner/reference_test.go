@@ -22,12 +22,11 @@ type reference struct {
 	sourceTripByID map[string]gtfs.TripIndex
 	network        *bruteforce.Network
 	overlay        *timetable.Overlay
-	getChange      bruteforce.ChangeSource
 }
 
 func newReference(feed *gtfs.Feed) *reference {
 	merged := timetable.New(timetable.NewFeed(texttimetable.FeedID, feed))
-	r := &reference{fixture: fixture{merged, planner.New(merged)}, feed: feed, network: bruteforce.NewNetwork(feed)}
+	r := &reference{fixture: fixture{merged, planner.New(merged)}, feed: feed, network: bruteforce.NewNetwork(feed, nil)}
 	r.sourceTripByID = map[string]gtfs.TripIndex{}
 	for index, trip := range feed.Trips {
 		r.sourceTripByID[trip.ID] = gtfs.TripIndex(index)
@@ -37,7 +36,7 @@ func newReference(feed *gtfs.Feed) *reference {
 
 func (r *reference) setOverlay(overlay *timetable.Overlay) {
 	r.overlay, r.planner = overlay, r.planner.WithOverlay(overlay)
-	r.getChange = func(tripID string, serviceDate clock.Date, position int) bruteforce.Change {
+	getChange := func(tripID string, serviceDate clock.Date, position int) bruteforce.Change {
 		trip := texttimetable.GetRun(r.timetable, tripID).Trip
 		update := overlay.GetUpdate(timetable.Run{Trip: trip, ServiceDate: serviceDate})
 		return bruteforce.Change{
@@ -46,11 +45,11 @@ func (r *reference) setOverlay(overlay *timetable.Overlay) {
 			IsUnserved:        !update.ServesStop(position),
 		}
 	}
+	r.network = bruteforce.NewNetwork(r.feed, getChange)
 }
 
-func (r *reference) newSearch(query planner.Query, startTime, endTime int64, onlyDate clock.Date) bruteforce.Query {
+func (r *reference) newSearch(query planner.Query) bruteforce.Query {
 	return bruteforce.Query{
-		Runs:      r.network.ListRuns(startTime, endTime, onlyDate, r.getChange),
 		AccessSec: r.listWalkSec(query.From),
 		EgressSec: r.listWalkSec(query.To),
 		Coverages: query.Coverages,
@@ -72,12 +71,27 @@ func (r *reference) findArrivalTime(search bruteforce.Query, startTime, endTime 
 	return r.network.FindArrivalTimes(search, startTime, endTime, maxRideCount)[maxRideCount]
 }
 
-// checkQuery checks that no journey beats the best itinerary, and that each one is feasible and
-// optimal. It returns the number of itineraries.
-func (r *reference) checkQuery(t *testing.T, query planner.Query) int {
+// checkQuery checks the whole answer to query, and reports whether there is one.
+func (r *reference) checkQuery(t *testing.T, query planner.Query) bool {
 	t.Helper()
-	itineraries := r.findItineraries(t, query)
+	itineraries, search := r.findItineraries(t, query), r.newSearch(query)
+	r.checkBestItinerary(t, query, search, itineraries)
+	for _, itinerary := range itineraries {
+		r.checkLegs(t, search, itinerary)
+		r.checkOptimality(t, search, itinerary)
+	}
+	if !query.ArriveBy && !isWalkable(query) {
+		r.checkNoDirectRideIsSkipped(t, search, itineraries)
+	}
+	return len(itineraries) > 0
+}
 
+// checkBestItinerary checks that no journey arrives earlier, or with ArriveBy departs later, than all
+// of itineraries.
+func (r *reference) checkBestItinerary(
+	t *testing.T, query planner.Query, search bruteforce.Query, itineraries []planner.Itinerary,
+) {
+	t.Helper()
 	// A better journey would lie between startTime and endTime.
 	startTime, endTime := query.Time.Unix(), query.Time.Unix()+horizonSec-1
 	if query.ArriveBy {
@@ -93,33 +107,17 @@ func (r *reference) checkQuery(t *testing.T, query planner.Query) int {
 			endTime = min(endTime, itinerary.Arrive.Unix()-1)
 		}
 	}
-	firstTime, lastTime := startTime, endTime
-	for _, itinerary := range itineraries {
-		firstTime, lastTime = min(firstTime, itinerary.Depart.Unix()), max(lastTime, itinerary.Arrive.Unix())
-	}
-
-	search := r.newSearch(query, firstTime, lastTime, clock.Date{})
 	if r.findArrivalTime(search, startTime, endTime, planner.MaxRideCount) != bruteforce.Unreachable {
 		t.Errorf("query %+v has a better journey than %q", query, r.planQuery(t, query))
 	}
-	for _, itinerary := range itineraries {
-		r.checkItinerary(t, query, search, itinerary)
-	}
-	if !query.ArriveBy && !isWalkable(query) {
-		r.checkNoDirectRideIsSkipped(t, search, itineraries)
-	}
-	return len(itineraries)
 }
 
-// checkItinerary checks that no journey is at least as good in departure, arrival and transfers and
+// checkOptimality checks that no journey is at least as good in departure, arrival and transfers and
 // better in one of them.
-func (r *reference) checkItinerary(t *testing.T, query planner.Query, search bruteforce.Query, actual planner.Itinerary) {
+func (r *reference) checkOptimality(t *testing.T, search bruteforce.Query, actual planner.Itinerary) {
 	t.Helper()
-	if len(actual.Legs) == 1 && actual.Legs[0].Ride == nil {
+	if isPlainWalk(actual) {
 		return
-	}
-	if err := r.validateLegs(query, search, actual); err != nil {
-		t.Errorf("%s: %v", r.formatItinerary(actual), err)
 	}
 	departureTime, arrivalTime, rideCount := actual.Depart.Unix(), actual.Arrive.Unix(), actual.TransferCount+1
 	expected := r.network.FindArrivalTimes(search, departureTime, arrivalTime, rideCount)
@@ -158,15 +156,21 @@ func (r *reference) checkLastReturn(t *testing.T, query planner.Query) bool {
 	}
 	query.From, query.To = query.To, query.From
 	startTime, endTime := serviceDate.AddDays(-1).Start().Unix(), serviceDate.AddDays(4).Start().Unix()
-	search := r.newSearch(query, startTime, endTime, serviceDate)
+	search := r.newSearch(query)
+	search.OnlyDate = serviceDate
 	if found {
-		r.checkItinerary(t, query, search, actual)
+		r.checkLegs(t, search, actual)
+		r.checkOptimality(t, search, actual)
 		startTime = actual.Depart.Unix() + 1
 	}
 	if r.findArrivalTime(search, startTime, endTime, planner.MaxRideCount) != bruteforce.Unreachable {
 		t.Errorf("query %+v has a return after %v", query, actual.Depart)
 	}
 	return found
+}
+
+func isPlainWalk(itinerary planner.Itinerary) bool {
+	return len(itinerary.Legs) == 1 && itinerary.Legs[0].Ride == nil
 }
 
 func isWalkable(query planner.Query) bool {

@@ -1,5 +1,7 @@
 package timetable
 
+import "slices"
+
 // enforceTimeOrder raises delays so that no expected time precedes the one before it, or earliestTime.
 func enforceTimeOrder(scheduled []StopTime, stops []StopUpdate, earliestTime Seconds) {
 	for position := range stops {
@@ -54,7 +56,8 @@ func (t *Timetable) delayContinuation(updates map[Run]RunUpdate, run, next Run) 
 		return false
 	}
 	if len(nextUpdate.Stops) == 0 {
-		nextUpdate.Stops = make([]StopUpdate, len(nextTimes))
+		delay := arrivalTime - nextTimes[0].Departure
+		nextUpdate.Stops = slices.Repeat([]StopUpdate{{StopLive, delay, delay}}, len(nextTimes))
 		updates[next] = nextUpdate
 	}
 	enforceTimeOrder(nextTimes, nextUpdate.Stops, arrivalTime)

@@ -1,6 +1,8 @@
 package timetable
 
 import (
+	"slices"
+
 	"kinme.app/server/internal/clock"
 	"kinme.app/server/internal/transit/gtfs"
 )
@@ -58,8 +60,8 @@ func (t *Timetable) IsScheduled(run Run) bool {
 
 func (t *Timetable) indexTrips() {
 	t.firstTripByID = make(map[string]TripIndex, len(t.Trips))
-	for index := len(t.Trips) - 1; index >= 0; index-- {
-		t.firstTripByID[t.Trips[index].ID] = TripIndex(index)
+	for index, trip := range slices.Backward(t.Trips) {
+		t.firstTripByID[trip.ID] = TripIndex(index)
 	}
 }
 

@@ -1,0 +1,145 @@
+package planner_test
+
+import (
+	"testing"
+
+	"kinme.app/server/internal/routing"
+	"kinme.app/server/test/assert"
+	"kinme.app/server/test/texttimetable"
+)
+
+// newShuttle serves the surroundings of B from 09:00 to 17:00. The 2 km to B+2000 take it 10 minutes.
+func newShuttle(t *testing.T) *routing.ShuttleAvailability {
+	t.Helper()
+	return &routing.ShuttleAvailability{
+		Zone:           texttimetable.NewArea("B", "B"),
+		Opens:          9 * 60,
+		Closes:         17 * 60,
+		EarliestPickup: texttimetable.ParseTime(t, "06:00"),
+		LatestPickup:   texttimetable.ParseTime(t, "05-21 06:00"),
+	}
+}
+
+func TestShuttleIsLastLeg(t *testing.T) {
+	f := newFixture(t, "T1: A 10:00, B 10:30")
+	query := f.parseQuery(t, "A to B+2000 at 08:00")
+	query.Shuttle = newShuttle(t)
+
+	actual := f.planQuery(t, query)
+
+	assertFirst(t, actual, "10:00 A -T1- B -shuttle- * 10:42")
+}
+
+func TestShuttleIsLastLegWithArriveBy(t *testing.T) {
+	f := newFixture(t, `
+		T1: A 10:00, B 10:30
+		T2: A 17:00, B 17:30`)
+	query := f.parseQuery(t, "A to B+2000 by 20:00")
+	query.Shuttle = newShuttle(t)
+
+	actual := f.planQuery(t, query)
+
+	assert.Equal(t, actual, []string{"10:00 A -T1- B -shuttle- * 10:42"})
+}
+
+func TestShuttleAsFirstLegAllowsForPickupWindow(t *testing.T) {
+	f := newFixture(t, "T1: B 10:00, A 10:30")
+	query := f.parseQuery(t, "B+2000 to A at 08:00")
+	query.Shuttle = newShuttle(t)
+
+	actual := f.planQuery(t, query)
+
+	assertFirst(t, actual, "09:38 * -shuttle- B -T1- A 10:30")
+}
+
+func TestShuttleAsFirstLegLeavesByClosingTime(t *testing.T) {
+	f := newFixture(t, "T1: B 17:40, A 18:10")
+	query := f.parseQuery(t, "B+2000 to A at 08:00")
+	query.Shuttle = newShuttle(t)
+
+	actual := f.planQuery(t, query)
+
+	assertFirst(t, actual, "17:00 * -shuttle- B -T1- A 18:10")
+}
+
+func TestShuttleIsOnlyLeg(t *testing.T) {
+	f := newFixture(t, "T1: A 10:00, B 10:30")
+	query := f.parseQuery(t, "B to B+2000 at 12:00")
+	query.Shuttle = newShuttle(t)
+
+	actual := f.planQuery(t, query)
+
+	assert.Equal(t, actual, []string{"12:00 * -shuttle- * 12:10"})
+}
+
+func TestShuttleAfterClosingTimeWaitsForNextDay(t *testing.T) {
+	f := newFixture(t, "T1: A 10:00, B 10:30")
+	query := f.parseQuery(t, "B to B+2000 at 17:01")
+	query.Shuttle = newShuttle(t)
+
+	actual := f.planQuery(t, query)
+
+	assert.Equal(t, actual, []string{"05-15 09:00 * -shuttle- * 05-15 09:10"})
+}
+
+func TestShuttleIsNotOfferedBeforeEarliestPickup(t *testing.T) {
+	f := newFixture(t, "T1: A 10:00, B 10:30")
+	query := f.parseQuery(t, "B to B+2000 at 12:00")
+	query.Shuttle = newShuttle(t)
+	query.Shuttle.EarliestPickup = texttimetable.ParseTime(t, "12:05")
+
+	actual := f.planQuery(t, query)
+
+	assert.Equal(t, actual, []string{"12:05 * -shuttle- * 12:15"})
+}
+
+func TestShuttleIsNotOfferedAfterLatestPickup(t *testing.T) {
+	f := newFixture(t, "T1: A 10:00, B 10:30")
+	query := f.parseQuery(t, "A to B+2000 at 05-21 08:00")
+	query.Shuttle = newShuttle(t)
+
+	actual := f.planQuery(t, query)
+
+	assert.Equal(t, actual, nil)
+}
+
+func TestShuttleIsNotOfferedOutsideZone(t *testing.T) {
+	f := newFixture(t, "T1: B 10:00, A 10:30")
+	query := f.parseQuery(t, "B to A+2000 at 08:00")
+	query.Shuttle = newShuttle(t)
+
+	actual := f.planQuery(t, query)
+
+	assert.Equal(t, actual, nil)
+}
+
+func TestShuttleIsNotOfferedForShortWalk(t *testing.T) {
+	f := newFixture(t, "T1: A 10:00, B 10:30")
+	query := f.parseQuery(t, "B to B+250 at 12:00")
+	query.Shuttle = newShuttle(t)
+
+	actual := f.planQuery(t, query)
+
+	assert.Equal(t, actual, []string{"12:00 * -walk- * 12:05"})
+}
+
+func TestItineraryWithoutShuttleIsOfferedHoweverLate(t *testing.T) {
+	f := newFixture(t, hourlyText+`
+		T2: B 17:30, B+2000 17:40`)
+	query := f.parseQuery(t, "A to B+2000 at 09:00")
+	query.Shuttle = newShuttle(t)
+
+	actual := f.planQuery(t, query)
+
+	assert.Equal(t, actual[4:], []string{"13:20 A -T1- B -shuttle- * 14:02", "16:20 A -T1- B -T2- B+2000 17:40"})
+}
+
+func TestChangeToShuttleCountsAsTransfer(t *testing.T) {
+	f := newFixture(t, "T1: A 10:00, B 10:30")
+	query := f.parseQuery(t, "A to B+2000 at 08:00")
+	query.Shuttle = newShuttle(t)
+
+	actual := f.findItineraries(t, query)
+
+	assert.Equal(t, actual[0].TransferCount, 1)
+}
