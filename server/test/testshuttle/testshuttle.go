@@ -13,11 +13,10 @@ import (
 	"kinme.app/server/test/testcatalogue"
 )
 
-// Station and Aquarium are in the zone, a drive of about 7.5 minutes apart. Atami is outside it.
+// Station and Aquarium are in the zone, a drive of about 7.5 minutes apart.
 var (
 	Station  = shuttle.Point{Lat: 34.6794, Lng: 138.9446, Label: "Izukyu-Shimoda", LabelJa: "伊豆急下田"}
 	Aquarium = shuttle.Point{Lat: 34.6655, Lng: 138.9460, Label: "Shimoda Aquarium", LabelJa: "下田海中水族館"}
-	Atami    = shuttle.Point{Lat: 35.10357, Lng: 139.07768, Label: "Atami"}
 )
 
 // NewSettings returns a zone around Shimoda's centre, served from 09:00 to 17:00.
