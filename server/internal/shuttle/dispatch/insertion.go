@@ -23,12 +23,19 @@ func (r route) findInsertion(ride Ride) *Insertion {
 			if r.getPreviousStop(dropoffIndex).OnBoardCount+ride.PassengerCount > r.SeatCount {
 				break
 			}
-			segment := slices.Concat([]boundedStop{pickup}, r.stops[pickupIndex:dropoffIndex], []boundedStop{dropoff})
-			addedDuration := r.getAddedDriveDuration(pickupIndex, dropoffIndex, segment)
+			// The segment ends with the stop after the drop-off, whose drive changes too.
+			endIndex := min(dropoffIndex+1, len(r.stops))
+			segment := slices.Concat([]boundedStop{pickup}, r.stops[pickupIndex:dropoffIndex],
+				[]boundedStop{dropoff}, r.stops[dropoffIndex:endIndex])
+			if !r.applyDriveDurations(pickupIndex, segment) {
+				continue
+			}
+			origin := r.getPreviousStop(pickupIndex).Position
+			addedDuration := sumDriveDurations(origin, segment) - sumDriveDurations(origin, r.stops[pickupIndex:endIndex])
 			if best != nil && addedDuration > best.AddedDriveDuration {
 				continue
 			}
-			if stops := slices.Concat(r.stops[:pickupIndex], segment, r.stops[dropoffIndex:]); r.assignTimes(stops) {
+			if stops := slices.Concat(r.stops[:pickupIndex], segment, r.stops[endIndex:]); r.assignTimes(stops) {
 				best = r.newInsertion(ride, stops, addedDuration)
 			}
 		}
@@ -42,20 +49,11 @@ func (r route) canInsertAt(index int, stop boundedStop) bool {
 	return index <= len(r.stops) && !r.getPreviousStop(index).Time.After(stop.latestTime)
 }
 
-// getAddedDriveDuration returns the cost of replacing r.stops[start:end] with segment.
-func (r route) getAddedDriveDuration(start, end int, segment []boundedStop) time.Duration {
-	origin := r.getPreviousStop(start).Position
-	nextStops := r.stops[end:min(end+1, len(r.stops))]
-	return sumDriveDurations(origin, segment, nextStops) - sumDriveDurations(origin, r.stops[start:end], nextStops)
-}
-
-func sumDriveDurations(position geo.Point, segments ...[]boundedStop) time.Duration {
+func sumDriveDurations(position geo.Point, stops []boundedStop) time.Duration {
 	var total time.Duration
-	for _, segment := range segments {
-		for _, stop := range segment {
-			total += getDriveDuration(position, stop.Position)
-			position = stop.Position
-		}
+	for _, stop := range stops {
+		total += getDriveDuration(position, stop.Position)
+		position = stop.Position
 	}
 	return total
 }

@@ -44,7 +44,20 @@ func newRoute(schedule Schedule, date clock.Date, now time.Time) route {
 		}
 		result.stops = append(result.stops, bounded)
 	}
+	result.tightenBounds()
 	return result
+}
+
+// tightenBounds narrows each stop's range to what its neighbours leave. An insertion only adds
+// constraints, so these bounds exclude no feasible one, and they refute most others locally.
+func (r route) tightenBounds() {
+	r.applyDriveDurations(r.fixedCount, r.stops[r.fixedCount:])
+	for index := len(r.stops) - 2; index >= r.fixedCount; index-- {
+		stop, next := &r.stops[index], r.stops[index+1]
+		if latest := next.latestTime.Add(-getDriveDuration(stop.Position, next.Position)); latest.Before(stop.latestTime) {
+			stop.latestTime = latest
+		}
+	}
 }
 
 func countFixedStops(position geo.Point, stops []Stop, now time.Time) int {

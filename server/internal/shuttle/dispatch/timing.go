@@ -8,7 +8,7 @@ package dispatch
 // rise after one round for each stop never converge.
 func (r route) assignTimes(stops []boundedStop) bool {
 	for range stops {
-		if !r.applyDriveDurations(stops) {
+		if !r.applyDriveDurations(r.fixedCount, stops[r.fixedCount:]) {
 			return false
 		}
 		if hasChanged, isFeasible := r.applyRideLimits(stops); !hasChanged || !isFeasible {
@@ -18,14 +18,14 @@ func (r route) assignTimes(stops []boundedStop) bool {
 	return false
 }
 
-// applyDriveDurations delays each stop until the vehicle can reach it, and reports whether all stay
-// within their latest times.
-func (r route) applyDriveDurations(stops []boundedStop) bool {
-	previous := r.getPreviousStop(r.fixedCount)
+// applyDriveDurations delays each of stops, which follow r.stops[:startIndex], until the vehicle can
+// reach it. It reports whether all stay within their latest times.
+func (r route) applyDriveDurations(startIndex int, stops []boundedStop) bool {
+	previous := r.getPreviousStop(startIndex)
 	if previous.Time.Before(r.now) {
 		previous.Time = r.now
 	}
-	for index := r.fixedCount; index < len(stops); index++ {
+	for index := range stops {
 		stop := &stops[index]
 		if arrival := previous.Time.Add(getDriveDuration(previous.Position, stop.Position)); arrival.After(stop.Time) {
 			stop.Time = arrival
