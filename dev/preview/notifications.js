@@ -1,1 +1,6 @@
-export const notifications = {};
+/** The preview keeps reminders in its store, and shows no notification. */
+export const notifications = {
+  requestPermission: async () => true,
+  replaceScheduled: async () => {},
+  subscribeToPresses: () => () => {},
+};

@@ -1,3 +1,18 @@
+/** `scheduled` holds the phone's pending notifications, and `emitPress` taps one. */
 export function createFakeNotifications() {
-  return {};
+  const listeners = new Set();
+  const notifications = {
+    /** @type {import('../../src/stores/reminderStore').Reminder[]} */
+    scheduled: [],
+    requestPermission: jest.fn(async () => true),
+    replaceScheduled: jest.fn(async (reminders) => {
+      notifications.scheduled = reminders;
+    }),
+    subscribeToPresses(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emitPress: ({ url }) => listeners.forEach((listener) => listener(url)),
+  };
+  return notifications;
 }
