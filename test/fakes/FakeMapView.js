@@ -1,3 +1,50 @@
-export function FakeMapView() {
-  return null;
+import { act, screen } from '@testing-library/react-native';
+import { useEffect, useEffectEvent } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { fitCamera, getViewport } from '../../src/utils/mapCamera';
+import { advanceTime } from '../userActions';
+
+const MAP_SIZE = { width: 390, height: 600 };
+
+/**
+ * Draws each marker as a button, and reports the viewport that fits `bounds`.
+ *
+ * @param {import('../../src/device/MapView').MapViewProps} props
+ */
+export function FakeMapView(props) {
+  const { bounds, markers = [], onMarkerPress, onViewportChange } = props;
+  const { south, west, north, east } = bounds;
+
+  const reportCamera = useEffectEvent((camera) =>
+    onViewportChange?.(getViewport(camera, MAP_SIZE)),
+  );
+  useEffect(() => {
+    reportCamera(fitCamera({ south, west, north, east }, MAP_SIZE));
+  }, [south, west, north, east]);
+
+  return (
+    <View testID="map" {...props}>
+      {markers.map((marker) => (
+        <Pressable
+          key={marker.id}
+          role={onMarkerPress ? 'button' : 'img'}
+          aria-label={marker.label}
+          aria-selected={marker.isSelected}
+          onPress={() => onMarkerPress?.(marker)}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** Returns the props of the focused screen's map. */
+export function getMapProps() {
+  return screen.getByTestId('map').props;
+}
+
+/** Drags the focused screen's map until `center` is in its middle. */
+export async function moveMap(center, zoom = 16) {
+  act(() => getMapProps().onViewportChange(getViewport({ center, zoom }, MAP_SIZE)));
+  await advanceTime();
 }
