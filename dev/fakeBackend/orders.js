@@ -1,1 +1,1 @@
-export const ordersResource = { routes: {} };
+export const ordersResource = { createState: () => ({ orders: [] }), routes: {} };
