@@ -65,7 +65,7 @@ func newLoader() *loader {
 	return &loader{
 		feed:         &Feed{},
 		problems:     problemLog{countByFile: map[string]int{}},
-		translations: translations{entries: map[translationKey]translation{}},
+		translations: translations{entries: map[translationKey]translation{}, hasRecordsByField: map[string]bool{}},
 		agencyIDs:    newIDTable[AgencyIndex](agencyFile),
 		stopIDs:      newIDTable[StopIndex](stopsFile),
 		zoneIDs:      newIDTable[ZoneIndex]("the zone_id values of " + stopsFile),

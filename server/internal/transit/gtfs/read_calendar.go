@@ -37,6 +37,7 @@ func (l *loader) readCalendar(rows *table) {
 
 func (l *loader) readCalendarDates(rows *table) {
 	id, date, exceptionType := rows.findColumn("service_id"), rows.findColumn("date"), rows.findColumn("exception_type")
+	firstRowByID := map[string]int{}
 	for rows.readRow() {
 		rows.requireValues(id, date, exceptionType)
 		exceptionDate, typeNumber := rows.parseDate(date), rows.parseInteger(exceptionType, math.MaxInt16)
@@ -54,8 +55,20 @@ func (l *loader) readCalendarDates(rows *table) {
 		}
 		if service.Exceptions == nil {
 			service.Exceptions = map[clock.Date]bool{}
+			firstRowByID[serviceID] = rows.lineNumber
 		}
 		service.Exceptions[exceptionDate] = typeNumber == exceptionTypeAdded
+	}
+	l.reportRemovalOnlyServices(firstRowByID)
+}
+
+// reportRemovalOnlyServices catches a mistyped service_id, which would leave a service running on a holiday.
+func (l *loader) reportRemovalOnlyServices(firstRowByID map[string]int) {
+	for _, service := range l.feed.Services {
+		if first, _ := service.GetDateRange(); first.IsZero() && service.Start.IsZero() {
+			const message = "has only removed dates and is not in " + calendarFile
+			l.problems.add(Problem{calendarDatesFile, firstRowByID[service.ID], "service_id", service.ID, message})
+		}
 	}
 }
 

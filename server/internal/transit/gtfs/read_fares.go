@@ -44,7 +44,7 @@ func (l *loader) readFareRules(rows *table) {
 			l.feed.Fares[rule.Fare].HasRules = true
 		}
 		if rows.isRowValid {
-			l.feed.FareRules = append(l.feed.FareRules, rule)
+			l.feed.FareRules = appendDoubling(l.feed.FareRules, rule)
 		}
 	}
 }

@@ -33,7 +33,7 @@ func (l *loader) readShapes(rows *table) {
 			sequence: uint32(rows.parseInteger(sequence, math.MaxInt32)),
 			distance: rows.parseDistance(distance),
 		}
-		shape := shapesByID[rows.getValue(id)]
+		shape := shapesByID[string(rows.getField(id.index))]
 		if shape == nil {
 			shape = &shapeRows{id: rows.parseText(id), firstRow: rows.lineNumber}
 		}

@@ -2,44 +2,44 @@ package gtfs
 
 import "math"
 
-// stopTimeReader reads stop_times.txt, which holds nearly all of a feed's rows. Consecutive rows
-// mostly share their trip and headsign, so it looks those up only when they change.
+// stopTimeReader reads stop_times.txt, which holds nearly all of a feed's rows.
 type stopTimeReader struct {
 	*loader
 	rows *table
 
-	trip, stop, sequence, arrival, departure       column
-	headsign, pickup, dropOff, distance, timepoint column
+	trip, stop, sequence, arrival, departure column
+	pickup, dropOff, distance, timepoint     column
+	headsigns                                *headsignColumn
 
 	// pending holds the consecutive stop times of pendingTrip, so that each trip is allocated once.
-	pending       []StopTime
-	pendingTrip   TripIndex
-	headsignValue string
-	headsignIndex HeadsignIndex
+	pending     []StopTime
+	pendingTrip TripIndex
 }
 
 func (l *loader) readStopTimes(rows *table) {
 	reader := stopTimeReader{
-		loader:        l,
-		rows:          rows,
-		trip:          rows.findColumn("trip_id"),
-		stop:          rows.findColumn("stop_id"),
-		sequence:      rows.findColumn("stop_sequence"),
-		arrival:       rows.findColumn("arrival_time"),
-		departure:     rows.findColumn("departure_time"),
-		headsign:      rows.findColumn("stop_headsign"),
-		pickup:        rows.findColumn("pickup_type"),
-		dropOff:       rows.findColumn("drop_off_type"),
-		distance:      rows.findColumn("shape_dist_traveled"),
-		timepoint:     rows.findColumn("timepoint"),
-		pendingTrip:   None,
-		headsignIndex: None,
+		loader:    l,
+		rows:      rows,
+		trip:      rows.findColumn("trip_id"),
+		stop:      rows.findColumn("stop_id"),
+		sequence:  rows.findColumn("stop_sequence"),
+		arrival:   rows.findColumn("arrival_time"),
+		departure: rows.findColumn("departure_time"),
+		headsigns: l.findHeadsignColumn(rows, "stop_headsign"),
+		pickup:    rows.findColumn("pickup_type"),
+		dropOff:   rows.findColumn("drop_off_type"),
+		distance:  rows.findColumn("shape_dist_traveled"),
+		timepoint: rows.findColumn("timepoint"),
 	}
 	for rows.readRow() {
-		if reader.pendingTrip == None || rows.getRawValue(reader.trip) != l.feed.Trips[reader.pendingTrip].ID {
-			reader.flushPending()
+		trip := l.tripIDs.resolveID(rows, reader.trip)
+		if trip == None {
 			rows.requireValues(reader.trip)
-			reader.pendingTrip = l.tripIDs.resolveID(rows, reader.trip)
+			continue
+		}
+		if trip != reader.pendingTrip {
+			reader.flushPending()
+			reader.pendingTrip = trip
 		}
 		if stopTime := reader.parseStopTime(); rows.isRowValid {
 			reader.pending = append(reader.pending, stopTime)
@@ -81,7 +81,7 @@ func (r *stopTimeReader) parseStopTime() StopTime {
 		Stop:          stop,
 		Sequence:      uint32(sequence),
 		Row:           int32(rows.lineNumber),
-		Headsign:      r.parseHeadsign(),
+		Headsign:      r.headsigns.parseHeadsign(),
 		ShapeDistance: rows.parseDistance(r.distance),
 		Pickup:        parseStopRule(rows, r.pickup),
 		DropOff:       parseStopRule(rows, r.dropOff),
@@ -91,18 +91,4 @@ func (r *stopTimeReader) parseStopTime() StopTime {
 
 func parseStopRule(rows *table, field column) StopRule {
 	return StopRule(max(rows.parseInteger(field, int(StopRuleTellDriver)), int(StopRuleRegular)))
-}
-
-func (r *stopTimeReader) parseHeadsign() HeadsignIndex {
-	if value := r.rows.getRawValue(r.headsign); value != r.headsignValue || r.translations.hasStopTimeRecords {
-		r.headsignValue = value
-		r.headsignIndex = r.internHeadsign(r.translations.translateText(translationKey{
-			table:       "stop_times",
-			field:       r.headsign.name,
-			recordID:    r.rows.getValue(r.trip),
-			recordSubID: r.rows.getValue(r.sequence),
-			value:       r.rows.parseText(r.headsign),
-		}))
-	}
-	return r.headsignIndex
 }

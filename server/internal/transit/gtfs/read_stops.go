@@ -30,11 +30,10 @@ func (l *loader) readStops(rows *table) {
 			Platform:  rows.parseText(platform),
 			Zone:      l.internZone(rows.parseText(zone)),
 		}
-		stopName, parentID := rows.parseText(name), rows.parseText(parent)
+		nameKey, parentID := createTranslationKey(rows, name, rows.getValue(id)), rows.parseText(parent)
 		stop.ID = l.stopIDs.defineID(rows, id, len(l.feed.Stops))
 		if rows.isRowValid {
 			l.feed.Stops = append(l.feed.Stops, stop)
-			nameKey := translationKey{table: "stops", field: name.name, recordID: stop.ID, value: stopName}
 			references = append(references, stopReferences{rows.lineNumber, parentID, nameKey})
 			// Feeds often translate a child stop but not its station, or a headsign of the same name.
 			l.translations.shareTranslation(nameKey)

@@ -29,8 +29,8 @@ func (t translation) withFallback(fallback translation) translation {
 
 type translations struct {
 	entries map[translationKey]translation
-	// hasStopTimeRecords is true if a stop_headsign is translated for a single stop time.
-	hasStopTimeRecords bool
+	// hasRecordsByField is true for a field that has a translation with a record_id.
+	hasRecordsByField map[string]bool
 }
 
 // findTranslation takes a key with every part set, and prefers the most specific entry for each language.
@@ -58,9 +58,12 @@ func (t *translations) shareTranslation(key translationKey) {
 
 // parseName returns the translated text of field in the row that recordID identifies.
 func (l *loader) parseName(rows *table, field column, recordID string) locale.Text {
+	return l.translations.translateText(createTranslationKey(rows, field, recordID))
+}
+
+func createTranslationKey(rows *table, field column, recordID string) translationKey {
 	tableName := strings.TrimSuffix(rows.fileName, ".txt")
-	return l.translations.translateText(
-		translationKey{table: tableName, field: field.name, recordID: recordID, value: rows.parseText(field)})
+	return translationKey{table: tableName, field: field.name, recordID: recordID, value: rows.parseText(field)}
 }
 
 // readTranslations reads the standard layout, and the trans_id layout of GTFS-JP editions 1 and 2.
@@ -74,6 +77,10 @@ func (l *loader) readTranslations(rows *table) {
 	}
 	for rows.readRow() {
 		rows.requireValues(language)
+		entry := createTranslation(rows.getValue(language), rows.parseText(text))
+		if entry == (translation{}) {
+			continue
+		}
 		key := translationKey{value: rows.parseText(value)}
 		if isOldLayout {
 			rows.requireValues(value)
@@ -83,11 +90,10 @@ func (l *loader) readTranslations(rows *table) {
 				key.recordSubID, key.value = rows.parseText(recordSubID), ""
 			}
 		}
-		entry := createTranslation(rows.getValue(language), rows.parseText(text))
-		if rows.isRowValid && entry != (translation{}) {
+		if rows.isRowValid {
 			l.translations.entries[key] = l.translations.entries[key].withFallback(entry)
-			if key.table == "stop_times" && key.recordID != "" {
-				l.translations.hasStopTimeRecords = true
+			if key.recordID != "" {
+				l.translations.hasRecordsByField[key.field] = true
 			}
 		}
 	}

@@ -1,10 +1,8 @@
 package gtfs
 
-import "kinme.app/server/internal/locale"
-
 func (l *loader) readTrips(rows *table) {
 	id, route, service := rows.findColumn("trip_id"), rows.findColumn("route_id"), rows.findColumn("service_id")
-	headsign, direction := rows.findColumn("trip_headsign"), rows.findColumn("direction_id")
+	headsigns, direction := l.findHeadsignColumn(rows, "trip_headsign"), rows.findColumn("direction_id")
 	shape, block := rows.findColumn("shape_id"), rows.findColumn("block_id")
 	for rows.readRow() {
 		trip := Trip{Shape: l.shapeIDs.resolveID(rows, shape), Direction: int8(rows.parseInteger(direction, 1))}
@@ -14,27 +12,14 @@ func (l *loader) readTrips(rows *table) {
 		rows.requireValues(id, route, service)
 		trip.Route = l.routeIDs.resolveID(rows, route)
 		trip.Service = l.serviceIDs.resolveID(rows, service)
-		trip.Headsign = l.internHeadsign(l.parseName(rows, headsign, rows.getValue(id)))
+		trip.Headsign = headsigns.parseHeadsign()
 		trip.BlockID = rows.parseText(block)
 		trip.ID = l.tripIDs.defineID(rows, id, len(l.feed.Trips))
 		if rows.isRowValid {
-			l.feed.Trips = append(l.feed.Trips, trip)
+			l.feed.Trips = appendDoubling(l.feed.Trips, trip)
 			l.tripRows = append(l.tripRows, rows.lineNumber)
 		}
 	}
-}
-
-func (l *loader) internHeadsign(text locale.Text) HeadsignIndex {
-	if text.IsZero() {
-		return None
-	}
-	index, exists := l.headsigns[text]
-	if !exists {
-		index = HeadsignIndex(len(l.feed.Headsigns))
-		l.headsigns[text] = index
-		l.feed.Headsigns = append(l.feed.Headsigns, text)
-	}
-	return index
 }
 
 // removeIncompleteTrips removes the trips that cannot be ridden, and the transfers that name them.

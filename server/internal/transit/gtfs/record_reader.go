@@ -1,135 +1,83 @@
 package gtfs
 
 import (
-	"encoding/csv"
+	"bufio"
+	"bytes"
+	"errors"
 	"fmt"
 	"io"
-	"slices"
-	"strings"
 
 	"golang.org/x/text/encoding/unicode"
 	"golang.org/x/text/transform"
 )
 
-const readBlockBytes = 256 << 10
+const readBufferBytes = 64 << 10
 
-// recordReader splits a CSV file into records. It finds each record's end itself and gives only
-// those with quoted fields to encoding/csv. An unclosed quote thus costs one row instead of the
-// rest of the file, and other rows need no allocation.
+// recordReader splits a CSV file into records. It finds each record's end itself, where
+// encoding/csv would let an unclosed quote consume the rest of the file.
 type recordReader struct {
-	input io.Reader
-	// unread holds more than MaxRowBytes until the input ends.
-	unread     string
-	isInputEnd bool
-	separator  byte
+	input *bufio.Reader
 
-	quotedText   strings.Reader
-	quotedParser *csv.Reader
+	// The current record, which is valid until the next call of readRecord.
+	record
+	line        []byte
+	isMalformed bool
+	lineNumber  int
 
-	// The current record. Its strings share the memory of a whole block: clone one to keep it.
-	line           string
-	fields         []string
-	isMalformed    bool
-	lineNumber     int
 	nextLineNumber int
-
-	err error
+	err            error
 }
 
 func newRecordReader(input io.Reader) *recordReader {
-	decoded := transform.NewReader(input, unicode.BOMOverride(transform.Nop))
-	return &recordReader{input: decoded, separator: ',', nextLineNumber: 1}
+	decoded := transform.NewReader(bufio.NewReaderSize(input, readBufferBytes), unicode.BOMOverride(transform.Nop))
+	lines := bufio.NewReaderSize(decoded, MaxRowBytes)
+	return &recordReader{input: lines, record: record{separator: ','}, nextLineNumber: 1}
 }
 
 // readRecord advances to the next record. It returns false at the end of the input or on an error.
 func (r *recordReader) readRecord() bool {
-	if len(r.unread) <= MaxRowBytes && !r.isInputEnd {
-		r.readBlock()
+	line, err := r.input.ReadSlice('\n')
+	switch {
+	case err == nil:
+	case errors.Is(err, bufio.ErrBufferFull):
+		r.err = fmt.Errorf("%w: row %d must end with LF or CRLF within %d bytes",
+			ErrLimitExceeded, r.nextLineNumber, MaxRowBytes)
+	case !errors.Is(err, io.EOF):
+		r.err = err
 	}
-	if r.unread == "" || r.err != nil {
+	if len(line) == 0 || r.err != nil {
 		return false
 	}
 	r.lineNumber = r.nextLineNumber
 	r.nextLineNumber++
-	line, rest, _ := strings.Cut(r.unread, "\n")
-	if len(line) > MaxRowBytes {
-		r.err = fmt.Errorf("%w: row %d must have at most %d bytes", ErrLimitExceeded, r.lineNumber, MaxRowBytes)
-		return false
+	for len(line) > 0 && (line[len(line)-1] == '\n' || line[len(line)-1] == '\r') {
+		line = line[:len(line)-1]
 	}
-	r.line = strings.TrimRight(line, "\r")
-	r.isMalformed = !r.splitFields(r.line)
-	if !r.isMalformed || !r.readMultilineRecord() {
-		r.unread = rest
-	}
+	r.line = line
+	r.isMalformed = !r.splitFields(line) && !r.readMultilineRecord()
 	return true
 }
 
-func (r *recordReader) readBlock() {
-	var block strings.Builder
-	if r.lineNumber > 0 {
-		block.Grow(len(r.unread) + readBlockBytes)
-	}
-	block.WriteString(r.unread)
-	byteCount, err := io.Copy(&block, io.LimitReader(r.input, readBlockBytes))
-	r.unread, r.isInputEnd, r.err = block.String(), byteCount < readBlockBytes, err
-}
-
-// readMultilineRecord reports whether the unread text starts with a valid record that has line
-// breaks between quotes, and consumes it if so.
+// readMultilineRecord reports whether the following lines complete a quoted field of the current
+// line, and consumes them if so.
 func (r *recordReader) readMultilineRecord() bool {
-	length, lineCount, quoteCount := 0, 0, 0
-	for line := range strings.Lines(r.unread) {
-		length += len(line)
-		lineCount++
-		quoteCount += strings.Count(line, `"`)
-		if quoteCount%2 == 0 || length > MaxRowBytes {
+	// Peek overwrites the buffer that holds the line. Its error comes back from the next read.
+	r.line = bytes.Clone(r.line)
+	following, _ := r.input.Peek(MaxRowBytes - len(r.line))
+	text := append(bytes.Clone(r.line), '\n')
+	quoteCount, addedLineCount := bytes.Count(text, quote), 0
+	for line := range bytes.Lines(following) {
+		if quoteCount%2 == 0 {
 			break
 		}
+		text = append(text, line...)
+		quoteCount += bytes.Count(line, quote)
+		addedLineCount++
 	}
-	if quoteCount%2 != 0 || length > MaxRowBytes || !r.splitFields(r.unread[:length]) {
+	if quoteCount%2 != 0 || !r.splitFields(text) {
 		return false
 	}
-	r.unread, r.isMalformed = r.unread[length:], false
-	r.nextLineNumber = r.lineNumber + lineCount
-	return true
-}
-
-// splitFields sets fields, and reports whether record is valid CSV.
-func (r *recordReader) splitFields(record string) bool {
-	fields, separator, start := r.fields[:0], r.separator, 0
-	for index := range len(record) {
-		if record[index] == separator {
-			fields = append(fields, record[start:index])
-			start = index + 1
-		}
-	}
-	fields = append(fields, record[start:])
-	r.fields = fields
-	if strings.Contains(record, `"`) && slices.ContainsFunc(fields, isQuoted) {
-		return r.splitQuotedFields(record)
-	}
-	return true
-}
-
-func isQuoted(field string) bool {
-	return strings.HasPrefix(strings.TrimLeft(field, " "), `"`)
-}
-
-func (r *recordReader) splitQuotedFields(record string) bool {
-	if r.quotedParser == nil {
-		r.quotedParser = csv.NewReader(&r.quotedText)
-		r.quotedParser.FieldsPerRecord = -1
-		r.quotedParser.ReuseRecord = true
-	}
-	r.quotedParser.Comma = rune(r.separator)
-	r.quotedParser.TrimLeadingSpace = r.separator != '\t'
-	r.quotedText.Reset(record)
-	fields, err := r.quotedParser.Read()
-	if err != nil {
-		// The parser may have buffered the rest of the malformed record.
-		r.quotedParser = nil
-		return false
-	}
-	r.fields = fields
+	_, r.err = r.input.Discard(len(text) - len(r.line) - 1)
+	r.nextLineNumber += addedLineCount
 	return true
 }

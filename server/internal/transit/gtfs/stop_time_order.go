@@ -65,8 +65,9 @@ func (l *loader) removeDecreasingTimes(stopTimes []StopTime) []StopTime {
 		case stopTime.Departure < stopTime.Arrival:
 			l.reportStopTime(stopTime, "departure_time", FormatTime(stopTime.Departure), "must not be before arrival_time")
 		case stopTime.Arrival < previous.Departure:
-			l.reportStopTime(stopTime, "arrival_time", FormatTime(stopTime.Arrival), fmt.Sprintf(
-				"is before departure_time %s in row %d, so both rows are left out", FormatTime(previous.Departure), previous.Row))
+			message := fmt.Sprintf("is before departure_time %s in row %d, so both rows are left out",
+				FormatTime(previous.Departure), previous.Row)
+			l.reportStopTime(stopTime, "arrival_time", FormatTime(stopTime.Arrival), message)
 			kept = slices.Delete(kept, previousIndex, previousIndex+1)
 		default:
 			kept = append(kept, stopTime)

@@ -1,6 +1,7 @@
 package gtfs
 
 import (
+	"bytes"
 	"errors"
 	"fmt"
 	"slices"
@@ -20,6 +21,8 @@ type table struct {
 	maxRowCount int
 	// isRowValid turns false when a value of the current row is rejected.
 	isRowValid bool
+	// lastReferences holds the id that each column last resolved, since consecutive rows repeat most.
+	lastReferences []reference
 }
 
 // column is a field's position in the header, with index -1 for a field that the file lacks.
@@ -33,14 +36,15 @@ type column struct {
 func (t *table) readHeader(requiredColumns []string) error {
 	hasText := false
 	for t.lineNumber < maxHeaderRow && t.readRecord() {
-		if strings.Contains(t.line, "\r") {
+		if bytes.ContainsRune(t.line, '\r') {
 			return errors.New("lines must end with LF or CRLF, got CR")
 		}
-		hasText = hasText || strings.TrimSpace(t.line) != ""
+		hasText = hasText || len(bytes.TrimSpace(t.line)) > 0
 		for _, t.separator = range []byte{',', ';', '\t'} {
 			t.header = t.splitHeader()
 			missingColumns := slices.DeleteFunc(slices.Clone(requiredColumns), t.hasColumn)
 			if len(missingColumns) == 0 {
+				t.lastReferences = make([]reference, len(t.header))
 				return nil
 			}
 			if len(missingColumns) < len(requiredColumns) {
@@ -48,7 +52,7 @@ func (t *table) readHeader(requiredColumns []string) error {
 			}
 		}
 	}
-	if t.err != nil || (!hasText && strings.TrimSpace(t.unread) == "") {
+	if t.err != nil || (!hasText && t.lineNumber < maxHeaderRow) {
 		return t.err
 	}
 	return fmt.Errorf("no header with %s in the first %d rows", strings.Join(requiredColumns, ", "), maxHeaderRow)
@@ -58,9 +62,9 @@ func (t *table) splitHeader() []string {
 	if !t.splitFields(t.line) {
 		return nil
 	}
-	names := make([]string, len(t.fields))
-	for index, field := range t.fields {
-		names[index] = strings.Join(strings.Fields(strings.ToLower(field)), "_")
+	names := make([]string, t.countFields())
+	for index := range names {
+		names[index] = strings.Join(strings.Fields(strings.ToLower(string(t.getField(index)))), "_")
 	}
 	return names
 }
@@ -83,9 +87,9 @@ func (t *table) readRow() bool {
 		switch {
 		case t.isMalformed:
 			t.reportRow("has an unclosed or misplaced quote")
-		case len(t.fields) > len(t.header) && hasValue(t.fields[len(t.header):]):
-			t.reportRow(fmt.Sprintf("must have at most %d fields, got %d", len(t.header), len(t.fields)))
-		case hasValue(t.fields):
+		case t.hasValueFrom(len(t.header)):
+			t.reportRow(fmt.Sprintf("must have at most %d fields, got %d", len(t.header), t.countFields()))
+		case t.hasValueFrom(0):
 			t.isRowValid = true
 			return true
 		}
@@ -93,25 +97,21 @@ func (t *table) readRow() bool {
 	return false
 }
 
-func hasValue(fields []string) bool {
-	return slices.ContainsFunc(fields, func(field string) bool { return strings.TrimSpace(field) != "" })
-}
-
-// getRawValue returns the untrimmed value, which shares the reader's memory.
-func (t *table) getRawValue(field column) string {
-	if field.index < 0 || field.index >= len(t.fields) {
-		return ""
+func (t *table) hasValueFrom(firstIndex int) bool {
+	for index := firstIndex; index < t.countFields(); index++ {
+		if len(t.getField(index)) > 0 {
+			return true
+		}
 	}
-	return t.fields[field.index]
+	return false
 }
 
-// getValue returns the trimmed value, which shares the reader's memory. Use parseText to keep it.
 func (t *table) getValue(field column) string {
-	return strings.TrimSpace(t.getRawValue(field))
+	return string(t.getField(field.index))
 }
 
 func (t *table) reportRow(message string) {
-	t.problems.add(Problem{File: t.fileName, Row: t.lineNumber, Value: t.line, Message: message})
+	t.problems.add(Problem{File: t.fileName, Row: t.lineNumber, Value: string(t.line), Message: message})
 }
 
 // reportValue records a problem and keeps the row.
@@ -128,8 +128,17 @@ func (t *table) rejectValue(field column, message string) {
 // requireValues rejects each of fields that is blank.
 func (t *table) requireValues(fields ...column) {
 	for _, field := range fields {
-		if t.getValue(field) == "" {
+		if len(t.getField(field.index)) == 0 {
 			t.rejectValue(field, "is required")
 		}
 	}
+}
+
+// appendDoubling is append for the rows of a large file, where append's own growth of a quarter at
+// a time copies each row five times.
+func appendDoubling[Row any](rows []Row, row Row) []Row {
+	if len(rows) == cap(rows) {
+		rows = slices.Grow(rows, len(rows)+1)
+	}
+	return append(rows, row)
 }

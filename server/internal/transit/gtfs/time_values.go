@@ -2,6 +2,7 @@ package gtfs
 
 import (
 	"fmt"
+	"strings"
 	"time"
 
 	"golang.org/x/text/width"
@@ -21,7 +22,7 @@ var dateLayouts = []string{"20060102", "2006-1-2", "2006/1/2", "2006.1.2", "2006
 var earliestDate = clock.NewDate(1970, time.January, 2)
 
 func (t *table) parseDate(field column) clock.Date {
-	value := width.Fold.String(t.getValue(field))
+	value := strings.TrimSuffix(width.Fold.String(t.getValue(field)), ".0")
 	if value == "" {
 		return clock.Date{}
 	}
@@ -38,13 +39,13 @@ func (t *table) parseDate(field column) clock.Date {
 }
 
 func (t *table) parseTime(field column) int32 {
-	value := t.getValue(field)
-	if value == "" {
+	value := t.getField(field.index)
+	if len(value) == 0 {
 		return None
 	}
 	seconds := ParseTime(value)
 	if seconds == None {
-		seconds = ParseTime(width.Fold.String(value))
+		seconds = ParseTime(width.Fold.Bytes(value))
 	}
 	if seconds == None {
 		t.rejectValue(field, "must be a time as HH:MM:SS, at most "+FormatTime(MaxTimeSec))
@@ -53,7 +54,7 @@ func (t *table) parseTime(field column) int32 {
 }
 
 // ParseTime returns the seconds in a time written as [H]H:MM[:SS], or None.
-func ParseTime(text string) int32 {
+func ParseTime[Text string | []byte](text Text) int32 {
 	var hours, minutes, seconds int32
 	switch {
 	case len(text) >= len("H:MM") && text[1] == ':':

@@ -21,48 +21,60 @@ func (t *table) parseText(field column) string {
 		t.rejectValue(field, "must be UTF-8 text")
 		return ""
 	}
-	return strings.Clone(value)
+	return value
 }
 
 func (t *table) parseInteger(field column, maximum int) int {
-	value := t.getValue(field)
-	if value == "" {
+	value := t.getField(field.index)
+	if len(value) == 0 {
 		return None
 	}
-	if number, err := strconv.Atoi(value); err == nil && number >= 0 && number <= maximum {
+	if number := convertInteger(value); number != None && number <= maximum {
 		return number
 	}
 	// A spreadsheet may write 3 as 3.0.
-	if number := t.convertDecimal(value); number >= 0 && number <= float64(maximum) && number == math.Trunc(number) {
+	if number := t.convertDecimal(field); number >= 0 && number <= float64(maximum) && number == math.Trunc(number) {
 		return int(number)
 	}
 	t.rejectValue(field, fmt.Sprintf("must be an integer from 0 to %d", maximum))
 	return None
 }
 
-// convertDecimal returns NaN for invalid text. A comma is a decimal mark only in a file that is
-// separated by semicolons.
-func (t *table) convertDecimal(value string) float64 {
-	if t.separator == ';' {
-		value = strings.Replace(value, ",", ".", 1)
-	}
-	number, err := strconv.ParseFloat(value, 64)
-	if err != nil {
-		number, err = strconv.ParseFloat(width.Fold.String(value), 64)
-	}
-	if err != nil {
-		return math.NaN()
+// convertInteger returns None unless value is at most 9 ASCII digits.
+func convertInteger(value []byte) int {
+	number := 0
+	for index, digit := range value {
+		if digit < '0' || digit > '9' || index == 9 {
+			return None
+		}
+		number = number*10 + int(digit-'0')
 	}
 	return number
 }
 
+// convertDecimal returns NaN for invalid text. A comma is a decimal mark only in a file that is
+// separated by semicolons.
+func (t *table) convertDecimal(field column) float64 {
+	if number, err := strconv.ParseFloat(string(t.getField(field.index)), 64); err == nil {
+		return number
+	}
+	value := width.Fold.String(t.getValue(field))
+	if t.separator == ';' {
+		value = strings.Replace(value, ",", ".", 1)
+	}
+	if number, err := strconv.ParseFloat(value, 64); err == nil {
+		return number
+	}
+	return math.NaN()
+}
+
 // parseDistance keeps the row of an invalid shape_dist_traveled, since positions can stand in for it.
 func (t *table) parseDistance(field column) float32 {
-	value := t.getValue(field)
-	if value == "" {
+	value := t.getField(field.index)
+	if len(value) == 0 {
 		return None
 	}
-	if distance := t.convertDecimal(value); distance >= 0 && distance <= math.MaxFloat32 {
+	if distance := t.convertDecimal(field); distance >= 0 && distance <= math.MaxFloat32 {
 		return float32(distance)
 	}
 	t.reportValue(field, "must be a non-negative number")
@@ -78,7 +90,7 @@ func (t *table) parsePosition(latitude, longitude column) geo.Point {
 }
 
 func (t *table) parseDegrees(field column, maximum float64) float64 {
-	if degrees := t.convertDecimal(t.getValue(field)); math.Abs(degrees) <= maximum {
+	if degrees := t.convertDecimal(field); math.Abs(degrees) <= maximum {
 		return degrees
 	}
 	t.rejectValue(field, fmt.Sprintf("must be a number from -%[1]g to %[1]g", maximum))

@@ -144,8 +144,9 @@ func TestSearchKeepsNearestTenOfManyMatches(t *testing.T) {
 		lat := 34 + float64(number)/100
 		places = append(places, createPlace(fmt.Sprint(number), routing.PlaceKindBusStop, "温泉", "Onsen", "おんせん", lat))
 	}
+	index := placesearch.NewIndex(places)
 
-	actual := searchIDs(placesearch.NewIndex(places), routing.PlaceQuery{Text: "on", Position: &geo.Point{Lat: 35, Lng: 139}})
+	actual := searchIDs(index, routing.PlaceQuery{Text: "on", Position: &geo.Point{Lat: 35, Lng: 139}})
 
 	assert.Equal(t, actual, []string{"49", "48", "47", "46", "45", "44", "43", "42", "41", "40"})
 }

@@ -29,6 +29,9 @@ func sortSuffixes(suffixes suffixList) suffixList {
 // selectPrefix returns the suffixes that have prefix at byte offset. All of s must be equal before offset.
 func (s suffixList) selectPrefix(offset int, prefix string) suffixList {
 	s = s[sort.Search(len(s), func(index int) bool { return s[index].text[offset:] >= prefix }):]
+	if len(s) == 0 || !strings.HasPrefix(s[0].text[offset:], prefix) {
+		return nil
+	}
 	return s[:s.countPrefix(offset, prefix)]
 }
 

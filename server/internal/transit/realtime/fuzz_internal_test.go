@@ -50,7 +50,8 @@ func FuzzMessageGivesConsistentSnapshot(f *testing.F) {
 		for run, update := range snapshot.Overlay.All() {
 			assert.Equal(t, schedule.IsScheduled(run), true)
 			for _, stop := range update.Stops {
-				assert.Equal(t, isPlausibleDelay(int64(stop.ArrivalDelay)) && isPlausibleDelay(int64(stop.DepartureDelay)), true)
+				assert.Equal(t, isPlausibleDelay(int64(stop.ArrivalDelay)), true)
+				assert.Equal(t, isPlausibleDelay(int64(stop.DepartureDelay)), true)
 			}
 		}
 		for _, id := range snapshot.FindRideAlertIDs(timetable.Run{ServiceDate: clock.DateOf(now)}, 0, 2) {

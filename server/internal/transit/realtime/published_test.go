@@ -48,9 +48,10 @@ func TestPublishedTripUpdatesApplyToEveryTrip(t *testing.T) {
 		t.Run(feedName, func(t *testing.T) {
 			_, snapshot := newFixture(t, nil).pollPublishedMessage(t, feedName, feedName+"-trip-updates")
 
+			isLive := func(stop timetable.StopUpdate) bool { return stop.State == timetable.StopLive }
 			liveCount := 0
 			for _, update := range snapshot.Overlay.All() {
-				if slices.ContainsFunc(update.Stops, func(stop timetable.StopUpdate) bool { return stop.State == timetable.StopLive }) {
+				if slices.ContainsFunc(update.Stops, isLive) {
 					liveCount++
 				}
 			}

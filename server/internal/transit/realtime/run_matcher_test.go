@@ -45,13 +45,15 @@ func TestTripDescriptor(t *testing.T) {
 		trip     string
 		expected []string
 	}{
-		"start_date selects the run":     {`trip_id: "T1" start_date: "20270502"`, []string{"2027-05-02 10:00:00"}},
-		"route and start select the run": {`route_id: "R1" direction_id: 0 start_time: "10:00:00"`, []string{"2027-05-01 10:00:00"}},
-		"other direction is ignored":     {`route_id: "R1" direction_id: 1 start_time: "10:00:00"`, nil},
-		"unscheduled date is ignored":    {`trip_id: "T1" start_date: "20280101"`, nil},
-		"invalid date is ignored":        {`trip_id: "T1" start_date: "tomorrow"`, nil},
-		"unknown trip is ignored":        {`trip_id: "T9"`, nil},
-		"duplicated trip is ignored":     {`trip_id: "T1" schedule_relationship: DUPLICATED`, nil},
+		"start_date selects the run": {`trip_id: "T1" start_date: "20270502"`, []string{"2027-05-02 10:00:00"}},
+		"route and start select the run": {
+			`route_id: "R1" direction_id: 0 start_time: "10:00:00"`, []string{"2027-05-01 10:00:00"},
+		},
+		"other direction is ignored":  {`route_id: "R1" direction_id: 1 start_time: "10:00:00"`, nil},
+		"unscheduled date is ignored": {`trip_id: "T1" start_date: "20280101"`, nil},
+		"invalid date is ignored":     {`trip_id: "T1" start_date: "tomorrow"`, nil},
+		"unknown trip is ignored":     {`trip_id: "T9"`, nil},
+		"duplicated trip is ignored":  {`trip_id: "T1" schedule_relationship: DUPLICATED`, nil},
 	} {
 		t.Run(name, func(t *testing.T) {
 			f := newFixture(t, nil)
