@@ -2,9 +2,12 @@
 /** @typedef {import('./geo').Bounds} Bounds */
 /** @typedef {{ width: number, height: number }} Size In points */
 /** @typedef {{ center: Position, zoom: number }} Camera At zoom 0 the world is 256 points wide */
-/** @typedef {Camera & { bounds: Bounds }} Viewport */
+/** @typedef {Camera & { bounds: Bounds, size: Size }} Viewport The uncovered part of a map */
 
 export const TILE_SIZE = 256;
+export const MIN_ZOOM = 7;
+export const MAX_ZOOM = 19;
+export const CAMERA_ANIMATION_MS = 350;
 /** Street level: the closest that fitting bounds goes, however small they are. */
 export const MAX_FIT_ZOOM = 16;
 /** Leaves room for a marker and its caption on the edge of the fitted bounds. */
@@ -71,6 +74,7 @@ export function getViewport({ center, zoom }, { width, height }) {
   return {
     center,
     zoom,
+    size: { width, height },
     bounds: {
       south: southEast.lat,
       west: northWest.lng,

@@ -1,27 +1,20 @@
 import { act, screen } from '@testing-library/react-native';
-import { useEffect, useEffectEvent } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { fitCamera, getViewport } from '../../src/utils/mapCamera';
+import { useTargetCamera } from '../../src/components/map/useTargetCamera';
+import { getViewport } from '../../src/utils/mapCamera';
 import { advanceTime } from '../userActions';
 
 const MAP_SIZE = { width: 390, height: 600 };
 
 /**
- * Draws each marker as a button, and reports the viewport that fits `bounds`.
+ * Draws each marker as a button, and reports the viewport that its props ask for.
  *
  * @param {import('../../src/device/MapView').MapViewProps} props
  */
 export function FakeMapView(props) {
-  const { bounds, markers = [], onMarkerPress, onViewportChange } = props;
-  const { south, west, north, east } = bounds;
-
-  const reportCamera = useEffectEvent((camera) =>
-    onViewportChange?.(getViewport(camera, MAP_SIZE)),
-  );
-  useEffect(() => {
-    reportCamera(fitCamera({ south, west, north, east }, MAP_SIZE));
-  }, [south, west, north, east]);
+  const { markers = [], onMarkerPress } = props;
+  useTargetCamera(props, MAP_SIZE, () => {});
 
   return (
     <View testID="map" {...props}>
