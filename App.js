@@ -10,11 +10,12 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ToastHost } from './src/components/ToastHost';
 import { DependenciesContext } from './src/context/DependenciesContext';
 import { createRuntime } from './src/createRuntime';
+import { useAccountSync } from './src/hooks/useAccountSync';
 import { useConnectivityMonitor } from './src/hooks/useConnectivityMonitor';
-import { useInvoicePdfSync } from './src/hooks/useInvoicePdfSync';
-import { useLanguageSync } from './src/hooks/useLanguageSync';
+import { useInvoicePdfSync } from './src/hooks/useInvoicePdfs';
 import { useOrderRecovery } from './src/hooks/useOrderRecovery';
 import { useReminderSync } from './src/hooks/useReminderSync';
+import { useShuttleReminderCleanup } from './src/hooks/useShuttleReminderCleanup';
 import { useStartup } from './src/hooks/useStartup';
 import { useTicketSync } from './src/hooks/useTicketSync';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -50,11 +51,12 @@ export default function App({ dependencies }) {
 /** A sibling of the navigator, so that these hooks' updates render no screen. */
 function BackgroundTasks() {
   useConnectivityMonitor();
-  useLanguageSync();
+  useAccountSync();
   useTicketSync();
   useInvoicePdfSync();
   useOrderRecovery();
   useReminderSync();
+  useShuttleReminderCleanup();
   return null;
 }
 

@@ -6,5 +6,7 @@ export const invoicesResource = {
   routes: {
     'GET /invoices': ({ state, user }) =>
       createResponse({ items: state.invoices.filter(({ userId }) => userId === user.id) }),
+
+    'GET /invoices/{id}/pdf': () => new Response('%PDF-1.7'),
   },
 };

@@ -91,6 +91,10 @@ export class AppDriver {
     return this.page.getByRole('button', { name, ...options });
   }
 
+  getField(label) {
+    return this.page.getByRole('textbox', { name: label, exact: true });
+  }
+
   /** Finds visible text on the focused screen; screens beneath it stay in the page. */
   getText(text, options) {
     return this.page

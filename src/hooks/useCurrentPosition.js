@@ -3,6 +3,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { LOCATION_TIMEOUT_MS, REGION_BOUNDS } from '../config/region';
 import { useDependencies } from '../context/DependenciesContext';
 import { isInsideBounds } from '../utils/geo';
+import { rejectAfterTimeout } from '../utils/rejectAfterTimeout';
 
 /** @typedef {'denied' | 'unavailable' | 'outsideRegion'} LocationProblem Keys under `location` in the translations */
 /** @typedef {{ position?: import('../utils/geo').Position, problem?: LocationProblem }} LocationResult */
@@ -39,20 +40,9 @@ export function useCurrentPosition() {
 async function findPosition(location, checkPermission) {
   try {
     if (!(await checkPermission())) return { problem: 'denied' };
-    const position = await readPositionWithTimeout(location);
+    const position = await rejectAfterTimeout(location.getPosition(), LOCATION_TIMEOUT_MS);
     return isInsideBounds(position, REGION_BOUNDS) ? { position } : { problem: 'outsideRegion' };
   } catch {
     return { problem: 'unavailable' };
   }
-}
-
-function readPositionWithTimeout(location) {
-  return new Promise((resolve, reject) => {
-    const timeoutError = new Error(`no position in ${LOCATION_TIMEOUT_MS} ms`);
-    const timeoutId = setTimeout(() => reject(timeoutError), LOCATION_TIMEOUT_MS);
-    location
-      .getPosition()
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timeoutId));
-  });
 }

@@ -22,7 +22,7 @@
  * @property {{ isForCheckout?: boolean } | undefined} PaymentProfile
  * @property {{ orderId: string }} PurchaseSuccess
  * @property {{ itemId: string }} TicketDisplay A pass's or an attraction ticket's id
- * @property {{ pickup?: SelectedPlace, dropoff?: SelectedPlace, requestedTime?: string } | undefined} ShuttleBooking
+ * @property {{ pickup?: SelectedPlace, dropoff?: SelectedPlace, passengers?: number, requestedTime?: string } | undefined} ShuttleBooking
  * @property {{ bookingId: string }} ShuttleBookingDetail
  * @property {{ returnLabel?: string, returnIcon?: string } | undefined} SignIn Goes back once signed in
  * @property {{ invoiceId: string }} InvoiceDetail

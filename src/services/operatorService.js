@@ -1,0 +1,4 @@
+/** @returns {Promise<import('./schema').components['schemas']['Operator']>} */
+export function getOperator(api) {
+  return api.sendRequest('get', '/operator');
+}
