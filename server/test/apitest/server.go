@@ -78,3 +78,11 @@ func (s *Server) RunJobs(tb testing.TB) {
 		}
 	}
 }
+
+// NewReplica returns another server with the same settings, database and stand-ins.
+func (s *Server) NewReplica(tb testing.TB) *Server {
+	tb.Helper()
+	replicaApp, err := app.New(tb.Context(), s.Config, s.Dependencies)
+	assert.NoError(tb, err)
+	return &Server{App: replicaApp, Clock: s.Clock, Inbox: s.Inbox, Gateway: s.Gateway}
+}
