@@ -13,6 +13,7 @@ import (
 	"kinme.app/server/test/assert"
 	"kinme.app/server/test/fakeclock"
 	"kinme.app/server/test/fakepayment"
+	"kinme.app/server/test/testshuttle"
 )
 
 const displayName = "𠮷田 愛子"
@@ -35,6 +36,10 @@ func newFixtureWithHistory(t *testing.T) *apitest.SalesFixture {
 			AssertStatus(t, http.StatusCreated)
 	}
 	fixture.Buyer.CreateVaultSession(t)
+	testshuttle.SaveService(t, fixture.Shuttles)
+	ride := testshuttle.NewRequest(fakeclock.ParseTime(t, "2027-05-05T10:00:00+09:00"), 1)
+	_, err := fixture.Shuttles.CreateBooking(t.Context(), fixture.Buyer.User.ID, ride)
+	assert.NoError(t, err)
 	fixture.Clock.Set(t, "2027-05-04T00:00:00+09:00")
 	return fixture
 }

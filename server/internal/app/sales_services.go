@@ -12,6 +12,7 @@ import (
 	"kinme.app/server/internal/keyedhash"
 	"kinme.app/server/internal/order"
 	"kinme.app/server/internal/payment"
+	"kinme.app/server/internal/shuttle"
 	"kinme.app/server/internal/ticket"
 )
 
@@ -40,6 +41,7 @@ func (a *App) addSalesServices() error {
 			order.AnonymizeUserOrders,
 			invoice.AnonymizeUserInvoices,
 			feedback.DeleteUserFeedback,
+			shuttle.DeleteUserBookings,
 		},
 	})
 	a.Jobs = append(a.Jobs,

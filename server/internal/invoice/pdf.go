@@ -18,7 +18,7 @@ type page struct {
 	wording  wording
 }
 
-// RenderPDF returns document as one A4 page in Japanese and English.
+// RenderPDF returns document as an A4 PDF in Japanese and English.
 func RenderPDF(document Invoice) ([]byte, error) {
 	wording := wordingByKind[document.Kind]
 	canvas := pdfcanvas.New(gopdf.PdfInfo{

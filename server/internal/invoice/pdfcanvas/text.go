@@ -49,7 +49,7 @@ func (c *Canvas) DrawText(column Column, y float64, style Style, text string) fl
 		if style.AlignedRight {
 			x = column.Right - sumWidths(line)
 		}
-		c.drawLine(x, y+style.Size, style, line)
+		c.drawLine(x, c.selectPage(y+style.Size), style, line)
 		y += style.Size * lineHeightRatio
 	}
 	return y
