@@ -3,6 +3,7 @@ package seed
 
 import (
 	"context"
+	"fmt"
 
 	"kinme.app/server/internal/app"
 )
@@ -13,8 +14,14 @@ const (
 	AdminEmail   = "admin@example.com"
 )
 
-// Apply saves the sample data that the database lacks. It replaces no row, so a developer's edits
-// survive a restart.
+// Apply saves the sample data in a new database, and makes it searchable before it returns. It
+// replaces no row, so a developer's edits survive a restart.
 func Apply(ctx context.Context, server *app.App) error {
-	return seedCatalogue(ctx, server)
+	if err := seedCatalogue(ctx, server); err != nil {
+		return fmt.Errorf("catalogue: %w", err)
+	}
+	if err := seedShuttle(ctx, server.Shuttles); err != nil {
+		return fmt.Errorf("shuttle: %w", err)
+	}
+	return server.Journeys.Refresh(ctx)
 }
