@@ -19,6 +19,10 @@ func (i *Index) SearchPlaces(query routing.PlaceQuery) []routing.Place {
 	if len(words) == 0 {
 		return nil
 	}
+	// Guidebooks write "JR Atami Station", where feeds leave the railway company out.
+	if len(words) > 1 && words[0] == "jr" {
+		words = words[1:]
+	}
 	results := newRanking(i.rankInputs, query.Position)
 	spellings := listSpellings(words)
 	for _, spelling := range spellings {

@@ -72,6 +72,10 @@ func TestSearchFindsStationWithoutWordForStation(t *testing.T) {
 	assertFirstResult(t, "shuzenji", "Shuzenji", "修善寺", "しゅぜんじ")
 }
 
+func TestSearchFindsStationWithJRPrefix(t *testing.T) {
+	assertFirstResult(t, "atami", "JR Atami Station", "ＪＲ熱海駅")
+}
+
 func TestSearchMatchesEachPrefixWhileTyping(t *testing.T) {
 	for _, name := range []string{"shuzenji station", "syuzenzi", "しゅぜんじえき"} {
 		characters := []rune(name)
