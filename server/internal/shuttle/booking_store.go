@@ -24,6 +24,11 @@ func (s *Service) GetBooking(ctx context.Context, userID, bookingID uuid.UUID) (
 	return postgres.QueryOne[Booking](ctx, s.pool, selectBookings+` WHERE id = $1 AND user_id = $2`, bookingID, userID)
 }
 
+// GetBookingForOperator returns any user's booking.
+func (s *Service) GetBookingForOperator(ctx context.Context, bookingID uuid.UUID) (Booking, error) {
+	return postgres.QueryOne[Booking](ctx, s.pool, selectBookings+` WHERE id = $1`, bookingID)
+}
+
 // ListBookings returns one page of the user's bookings, newest first.
 func (s *Service) ListBookings(
 	ctx context.Context, userID uuid.UUID, cursorText string,

@@ -73,7 +73,7 @@ func (f shuttleFixture) createDueBooking(t *testing.T) shuttle.Booking {
 
 func (f shuttleFixture) reloadBooking(t *testing.T, booking shuttle.Booking) shuttle.Booking {
 	t.Helper()
-	current, err := f.Shuttles.GetBooking(t.Context(), booking.UserID, booking.ID)
+	current, err := f.Shuttles.GetBookingForOperator(t.Context(), booking.ID)
 	assert.NoError(t, err)
 	return current
 }

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"time"
 
+	"kinme.app/server/internal/apperror"
 	"kinme.app/server/internal/postgres"
 	"kinme.app/server/internal/shuttle/dispatch"
 )
@@ -21,8 +22,10 @@ func (s *Service) DecidePendingBookings(ctx context.Context) error {
 	bookings, err := postgres.QueryRows[Booking](ctx, s.pool,
 		selectBookings+` WHERE status = 'pending' ORDER BY created_at, id LIMIT $1`, jobBatchSize)
 	for _, booking := range bookings {
-		_, decisionErr := s.decideBooking(ctx, booking.ID)
-		err = errors.Join(err, decisionErr)
+		// The booking is not found if its account has been deleted since the query.
+		if _, decisionErr := s.decideBooking(ctx, booking.ID); !errors.Is(decisionErr, apperror.ErrNotFound) {
+			err = errors.Join(err, decisionErr)
+		}
 	}
 	return err
 }
