@@ -58,7 +58,9 @@ func (s *Service) CreateOrder(ctx context.Context, user account.User, request Re
 
 // findOrInsertOrder looks the key up under the user's lock before any other check, so a repeat is
 // never refused for a date, price or card that changed after the first request.
-func (s *Service) findOrInsertOrder(ctx context.Context, tx pgx.Tx, user account.User, request Request) (checkout, error) {
+func (s *Service) findOrInsertOrder(
+	ctx context.Context, tx pgx.Tx, user account.User, request Request,
+) (checkout, error) {
 	if err := account.LockUser(ctx, tx, user.ID); err != nil {
 		return checkout{}, err
 	}
@@ -107,9 +109,10 @@ func insertPendingOrder(
 // chargeOrder makes the order's only Charge call. After any failure the card may have been charged,
 // so the order stays pending for SettlePendingOrders.
 func (s *Service) chargeOrder(ctx context.Context, order Order, card payment.Card) Result {
-	request := payment.ChargeRequest{VaultID: card.VaultID, AmountJPY: order.GetTotalJPY(), ExpiresAt: order.ChargeExpiresAt}
 	var result Result
-	charge, err := s.provider.Charge(ctx, order.ID, request)
+	charge, err := s.provider.Charge(ctx, order.ID, payment.ChargeRequest{
+		VaultID: card.VaultID, AmountJPY: order.GetTotalJPY(), ExpiresAt: order.ChargeExpiresAt,
+	})
 	if err == nil {
 		result, err = s.recordCharge(ctx, order, charge)
 	}

@@ -12,7 +12,11 @@ import (
 	"kinme.app/server/internal/ticket"
 )
 
-const selectRefunds = "SELECT id, order_id, amount_jpy, credit_note_id, created_at FROM refunds "
+const (
+	selectRefunds = "SELECT id, order_id, amount_jpy, credit_note_id, created_at FROM refunds "
+	insertRefund  = `
+		INSERT INTO refunds (id, order_id, amount_jpy, created_at, next_attempt_at) VALUES ($1, $2, $3, $4, $4)`
+)
 
 // Refund returns the price paid for one item.
 type Refund struct {
@@ -33,7 +37,9 @@ type RefundResult struct {
 
 // RefundItem voids the user's upcoming item and then asks the gateway to refund its price. If the
 // gateway does not confirm, CompletePendingRefunds retries. A repeat returns the same refund.
-func (s *Service) RefundItem(ctx context.Context, userID uuid.UUID, kind ticket.Kind, id uuid.UUID) (RefundResult, error) {
+func (s *Service) RefundItem(
+	ctx context.Context, userID uuid.UUID, kind ticket.Kind, id uuid.UUID,
+) (RefundResult, error) {
 	ctx, cancel := detachContext(ctx)
 	defer cancel()
 
@@ -64,10 +70,7 @@ func voidItem(ctx context.Context, tx pgx.Tx, item ticket.Item, now time.Time) (
 	if item.GetStatus(now) != ticket.StatusUpcoming {
 		return ticket.Item{}, ErrRefundNotAllowed
 	}
-	_, err := tx.Exec(ctx,
-		"INSERT INTO refunds (id, order_id, amount_jpy, created_at, next_attempt_at) VALUES ($1, $2, $3, $4, $4)",
-		item.ID, item.OrderID, item.PriceJPY, now)
-	if err != nil {
+	if _, err := tx.Exec(ctx, insertRefund, item.ID, item.OrderID, item.PriceJPY, now); err != nil {
 		return ticket.Item{}, err
 	}
 	return ticket.MarkRefunded(ctx, tx, item.ID, now)

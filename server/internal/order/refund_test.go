@@ -172,3 +172,15 @@ func TestTicketIsNotRefundableOnVisitDate(t *testing.T) {
 
 	response.AssertError(t, api.ErrorCodeRefundNotAllowed, "")
 }
+
+func TestPassThatExpiredWhileOrderWasPendingIsRefunded(t *testing.T) {
+	fixture := apitest.NewSalesFixture(t)
+	fixture.Gateway.SetReplyHook(fakepayment.DropReply)
+	sendPassOrder(t, fixture, "key")
+	fixture.Gateway.SetReplyHook(nil)
+	fixture.Clock.Set(t, "2027-05-03T00:00:00+09:00")
+
+	fixture.RunJobs(t)
+
+	assert.Equal(t, fixture.GetSalesTotals(t), onePassRefunded)
+}

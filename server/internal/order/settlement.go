@@ -73,14 +73,25 @@ func (s *Service) issueOrder(ctx context.Context, order Order) (Result, error) {
 
 	items := make([]ticket.Item, order.Quantity)
 	for index := range items {
-		items[index] = ticket.Item{
-			Terms: order.Terms, ID: uuid.Must(uuid.NewV7()), OrderID: order.ID, UserID: order.UserID, IssuedAt: now,
-		}
-		ticket.QueueInsert(batch, items[index])
+		items[index] = queueItem(batch, order, now)
 	}
 	sale := invoice.Sale{OrderID: order.ID, UserID: order.UserID, Terms: order.Terms, Quantity: order.Quantity}
 	document := invoice.NewInvoice(sale, seller, now)
 	invoice.QueueInsert(batch, &document)
 
 	return Result{Order: order, Items: items, Invoice: &document}, s.pool.SendBatch(ctx, batch).Close()
+}
+
+// queueItem adds one of order's items to batch. If the order stayed pending until the item had
+// expired, the buyer could never use it, so it is refunded at once.
+func queueItem(batch *pgx.Batch, order Order, now time.Time) ticket.Item {
+	item := ticket.Item{
+		Terms: order.Terms, ID: uuid.Must(uuid.NewV7()), OrderID: order.ID, UserID: order.UserID, IssuedAt: now,
+	}
+	if item.GetStatus(now) == ticket.StatusExpired {
+		item.RefundedAt = &now
+		batch.Queue(insertRefund, item.ID, item.OrderID, item.PriceJPY, now)
+	}
+	ticket.QueueInsert(batch, item)
+	return item
 }

@@ -37,7 +37,9 @@ func (s *Service) ListItems(
 
 // SignToken returns item's QR token. Tokens are not stored, so they follow a key rotation.
 func (s *Service) SignToken(item Item) string {
-	return s.keyring.SignToken(Claims{ItemID: item.ID, Kind: item.Kind, FirstDate: item.FirstDate, LastDate: item.LastDate})
+	return s.keyring.SignToken(Claims{
+		ItemID: item.ID, Kind: item.Kind, FirstDate: item.FirstDate, LastDate: item.LastDate,
+	})
 }
 
 // FindItemByToken returns apperror.ErrNotFound for a token that is malformed, forged or unknown.

@@ -24,9 +24,9 @@ func (t Terms) ListColumnValues() []any {
 // QueueInsert adds the insertion of a new item to batch.
 func QueueInsert(batch *pgx.Batch, item Item) {
 	batch.Queue(`
-		INSERT INTO issued_items (`+TermsColumns+`, id, order_id, user_id, issued_at)
-		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)`,
-		append(item.ListColumnValues(), item.ID, item.OrderID, item.UserID, item.IssuedAt)...)
+		INSERT INTO issued_items (`+itemColumns+`)
+		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)`,
+		append(item.ListColumnValues(), item.ID, item.OrderID, item.UserID, item.IssuedAt, item.UsedAt, item.RefundedAt)...)
 }
 
 // ListOrderItems returns the items that an order issued.

@@ -24,8 +24,8 @@ var (
 		ticket.StatusRefunded: {severityDanger, locale.Text{Ja: "払い戻し済み", En: "Refunded"}},
 	}
 	nameByAreaID = map[catalogue.AreaID]locale.Text{
-		catalogue.AreaEast: {Ja: "イースト", En: "East"},
-		catalogue.AreaWide: {Ja: "ワイド", En: "Wide"},
+		catalogue.AreaEast: {Ja: "東伊豆", En: "East Izu"},
+		catalogue.AreaWide: {Ja: "伊豆全域", En: "All of Izu"},
 	}
 	japaneseWeekdays = []rune("日月火水木金土")
 )
@@ -78,12 +78,12 @@ func describeModes(modes []routing.Mode) locale.Text {
 
 func formatDate(date clock.Date) locale.Text {
 	return locale.Text{
-		Ja: fmt.Sprintf("%s（%c）", date.Start().Format("2006年1月2日"), japaneseWeekdays[date.Weekday()]),
+		Ja: fmt.Sprintf("%s（%c）", date.Start().Format("1月2日"), japaneseWeekdays[date.Weekday()]),
 		En: date.Start().Format("Mon 2 Jan 2006"),
 	}
 }
 
 func formatTime(instant time.Time) locale.Text {
 	instant = instant.In(clock.Tokyo)
-	return locale.Text{Ja: instant.Format("1月2日 15:04:05"), En: instant.Format("2 Jan, 15:04") + " Japan time"}
+	return locale.Text{Ja: instant.Format("1月2日 15:04"), En: instant.Format("2 Jan, 15:04") + " Japan time"}
 }
