@@ -2,6 +2,7 @@ import { toast } from '@backpackapp-io/react-native-toast';
 import { useEffect, useRef } from 'react';
 
 import { useReminderStore } from './useStores';
+import { useTripReminderUpdates } from './useTripReminderUpdates';
 import { useDependencies } from '../context/DependenciesContext';
 
 /** Mirrors reminderStore to the phone's local notifications, and opens a tapped one's link. */
@@ -9,6 +10,7 @@ export function useReminderSync() {
   const { i18n, notifications, openUrl, stores } = useDependencies();
   const reminders = useReminderStore((state) => state.reminders);
   const lastSyncRef = useRef(Promise.resolve());
+  useTripReminderUpdates();
 
   useEffect(() => {
     // Overlapping syncs could schedule a reminder again after its removal.

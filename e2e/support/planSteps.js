@@ -1,0 +1,46 @@
+const TIME_RANGE = /^\d+:\d\d – \d+:\d\d/;
+
+/** @param {'origin' | 'destination'} field */
+export async function openPlaceSearch(app, field) {
+  await app.pressButton(new RegExp(`^${app.t(`plan.${field}`)},`));
+}
+
+export async function enterSearchText(app, text) {
+  await app.page.getByRole('searchbox').fill(text);
+}
+
+/** Types `query` on Place Search and selects its best match. */
+export async function selectPlace(app, query) {
+  const { name } = await app.findPlace(query);
+  await enterSearchText(app, query);
+  await app.getButton(`${name[app.language]}, `).first().click();
+}
+
+/** Fills both fields of the Plan tab. */
+export async function enterJourney(app, originQuery, destinationQuery) {
+  await openPlaceSearch(app, 'origin');
+  await selectPlace(app, originQuery);
+  await openPlaceSearch(app, 'destination');
+  await selectPlace(app, destinationQuery);
+}
+
+/** Goes from the Plan tab to Route Results. */
+export async function planTrip(app, originQuery, destinationQuery) {
+  await enterJourney(app, originQuery, destinationQuery);
+  await app.pressButton(app.t('plan.findRoutes'));
+}
+
+/** Finds the cards on Route Results, or only those that show `text`. */
+export function getItineraryCards(app, text) {
+  return app.getButton(TIME_RANGE).filter({ hasText: text });
+}
+
+/** Opens the first itinerary on Route Results, or the first whose card shows `text`. */
+export async function openItinerary(app, text) {
+  await getItineraryCards(app, text).first().click();
+}
+
+/** Route Detail scrolls to its later legs only once its sheet is expanded. */
+export async function expandRouteDetail(app) {
+  await app.pressButton(app.t('routeDetail.expand'));
+}

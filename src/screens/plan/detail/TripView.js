@@ -1,0 +1,50 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ItineraryMap } from './ItineraryMap';
+import { PassAdviceFooter } from './PassAdviceFooter';
+import { SaveTripButton } from './SaveTripButton';
+import { Timeline } from './Timeline';
+import { TripReminders } from './TripReminders';
+import { TripSheet } from './TripSheet';
+import { TripSummary } from './TripSummary';
+import { TripWarnings } from './TripWarnings';
+import { FloatingHeader } from '../../../components/FloatingHeader';
+import { Screen } from '../../../components/Screen';
+import { useLiveTrip } from '../../../hooks/useLiveTrip';
+import { getServiceDate } from '../../../utils/itineraryResults';
+import { ItineraryAlerts } from '../ItineraryAlerts';
+import { LastReturnBanner } from '../LastReturnBanner';
+import { ScheduledTimesNotice } from '../ScheduledTimesNotice';
+import { TimetableAttribution } from '../TimetableAttribution';
+
+const SHEET_HEIGHT_RATIO = 0.55;
+
+/** @param {{ trip: import('../../../utils/trip').Trip }} props */
+export function TripView({ trip: plannedTrip }) {
+  const { trip, isLive } = useLiveTrip(plannedTrip);
+  const sheetHeight = Math.round(useWindowDimensions().height * SHEET_HEIGHT_RATIO);
+
+  return (
+    <Screen isFullBleed>
+      <FloatingHeader action={<SaveTripButton trip={trip} />} />
+      <View style={styles.body}>
+        <ItineraryMap itinerary={plannedTrip.itinerary} bottomPadding={sheetHeight} />
+        <TripSheet initialHeight={sheetHeight}>
+          <TripSummary itinerary={trip.itinerary} />
+          {!isLive && <ScheduledTimesNotice />}
+          <TripWarnings trip={trip} />
+          <ItineraryAlerts itineraries={[trip.itinerary]} />
+          <Timeline trip={trip} />
+          <LastReturnBanner trip={trip} date={getServiceDate(trip.itinerary)} />
+          <TripReminders trip={trip} />
+          <TimetableAttribution attribution={trip.attribution} />
+        </TripSheet>
+      </View>
+      <PassAdviceFooter itinerary={trip.itinerary} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, overflow: 'hidden' },
+});

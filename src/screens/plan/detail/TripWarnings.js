@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Notice } from '../../../components/Notice';
+import { useLocale } from '../../../context/useLocale';
+import { useClockStore, usePlanStore } from '../../../hooks/useStores';
+import { getItineraryState } from '../../../utils/itineraryRealtime';
+import { DEPART_NOW } from '../../../utils/itineraryResults';
+import { hasTransferWithStatus } from '../../../utils/itineraryTimeline';
+import { toEpochMs } from '../../../utils/tokyoTime';
+import { arrivesAfterLastReturn } from '../../../utils/trip';
+
+/** What stops the visitor from making this trip, or from returning from it. */
+export function TripWarnings({ trip }) {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const getNowMs = useClockStore((state) => state.getNowMs);
+  const { setPlace, setSearchTime } = usePlanStore((state) => state);
+  const disruption = getDisruption(trip.itinerary);
+
+  function findOtherRoutes() {
+    const timeMs = toEpochMs(trip.itinerary.depart);
+    setPlace('origin', trip.origin);
+    setPlace('destination', trip.destination);
+    setSearchTime(timeMs > getNowMs() ? { timeMs, arriveBy: false } : DEPART_NOW);
+    navigation.popTo('RouteResults');
+  }
+
+  return (
+    <>
+      {disruption !== null && (
+        <Notice
+          tone="danger"
+          title={t(`routeDetail.disruptions.${disruption}`)}
+          message={t('routeDetail.findOtherRoutes')}
+          onPress={findOtherRoutes}
+        />
+      )}
+      {arrivesAfterLastReturn(trip) && (
+        <Notice
+          tone="warning"
+          icon="moon"
+          title={t('lastReturn.arrivesAfter')}
+          message={t('lastReturn.noReturn')}
+        />
+      )}
+    </>
+  );
+}
+
+/** @returns {'cancelled' | 'unknown' | 'missedTransfer' | null} */
+function getDisruption(itinerary) {
+  const state = getItineraryState(itinerary);
+  if (state !== 'running') return state;
+  return hasTransferWithStatus(itinerary, 'missed') ? 'missedTransfer' : null;
+}

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Chip } from '../../../components/Chip';
+import { REGION_BOUNDS } from '../../../config/region';
+import { useDependencies } from '../../../context/DependenciesContext';
+import { useLocale } from '../../../context/useLocale';
+import { usePlanStore } from '../../../hooks/useStores';
+import { colors } from '../../../styles/colors';
+import { radii, spacing } from '../../../styles/spacing';
+import { getBounds } from '../../../utils/geo';
+
+const MIN_VISIBLE_HEIGHT = 84;
+
+/** The region, or both ends of the journey once they are chosen. The sheet covers its lower edge. */
+export function PlanMap() {
+  const { t, localize } = useLocale();
+  const { MapView } = useDependencies();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const origin = usePlanStore((state) => state.origin);
+  const destination = usePlanStore((state) => state.destination);
+
+  const bounds = useMemo(
+    () => (origin && destination ? getBounds([origin, destination]) : REGION_BOUNDS),
+    [origin, destination],
+  );
+
+  function createMarker(id, { kind, lat, lng, name }, appearance) {
+    const marker = { id, lat, lng, label: localize(name) };
+    if (kind === 'current_location') return { ...marker, variant: 'currentLocation' };
+    return { ...marker, ...appearance, color: colors.accent, caption: localize(name) };
+  }
+  const markers = [
+    origin && createMarker('origin', origin, { variant: 'dot' }),
+    destination && createMarker('destination', destination, { icon: 'flag' }),
+  ].filter(Boolean);
+
+  return (
+    <View style={[styles.container, { minHeight: insets.top + MIN_VISIBLE_HEIGHT + radii.sheet }]}>
+      <MapView
+        bounds={bounds}
+        markers={markers}
+        padding={{ top: insets.top, bottom: radii.sheet }}
+        style={StyleSheet.absoluteFill}
+      />
+      <Chip
+        icon="car"
+        label={t('plan.freeShuttle')}
+        onPress={() => navigation.navigate('ShuttleBooking')}
+        style={[styles.shuttleChip, { top: insets.top + spacing.small }]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  shuttleChip: { position: 'absolute', left: spacing.screen },
+});

@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import { ItineraryCard } from './ItineraryCard';
+import { PageButton } from './PageButton';
+import { PullToRefresh } from '../../../components/PullToRefresh';
+import { SectionLabel } from '../../../components/SectionLabel';
+import { useContentPadding } from '../../../components/useContentPadding';
+import { useLocale } from '../../../context/useLocale';
+import { useToday } from '../../../hooks/useToday';
+import { spacing } from '../../../styles/spacing';
+import { groupBy } from '../../../utils/groupBy';
+import { findFastestItineraryId, getServiceDate } from '../../../utils/itineraryResults';
+import { getTokyoDate } from '../../../utils/tokyoTime';
+import { ItineraryAlerts } from '../ItineraryAlerts';
+import { LastReturnBanner } from '../LastReturnBanner';
+import { ScheduledTimesNotice } from '../ScheduledTimesNotice';
+import { TimetableAttribution } from '../TimetableAttribution';
+
+/** Itineraries by date, each date under its own last way back. */
+export function ItineraryList({ search, places, results }) {
+  const { query, itineraries, isLive, getPager, getLastReturn } = results;
+  const { formatRelativeDate } = useLocale();
+  const navigation = useNavigation();
+  const contentPadding = useContentPadding();
+  const today = useToday();
+
+  const { attribution, items: searchedItineraries } = query.data;
+  const searchDate = search.timeMs === undefined ? today : getTokyoDate(search.timeMs);
+  const sections = groupBy(itineraries, ({ depart }) => getTokyoDate(depart)).map(
+    ({ key, items }) => ({ key, data: items }),
+  );
+  const fastestId = findFastestItineraryId(itineraries);
+  const [topDirection, bottomDirection] = search.arriveBy
+    ? ['later', 'earlier']
+    : ['earlier', 'later'];
+
+  function createTrip(itinerary, serviceDate) {
+    return { ...places, attribution, itinerary, lastReturnItinerary: getLastReturn(serviceDate) };
+  }
+
+  function renderDateHeader({ section: { key: date, data } }) {
+    const isDateImplied = date === searchDate && date === sections[0].key;
+    return (
+      <>
+        {!isDateImplied && (
+          <SectionLabel style={styles.date}>{formatRelativeDate(date, today)}</SectionLabel>
+        )}
+        <LastReturnBanner trip={createTrip(data[0], date)} date={date} style={styles.block} />
+      </>
+    );
+  }
+
+  function renderItinerary({ item: itinerary }) {
+    const trip = createTrip(itinerary, getServiceDate(itinerary));
+    return (
+      <ItineraryCard
+        trip={trip}
+        isBestMatch={itinerary.id === searchedItineraries[0]?.id}
+        isFastest={itinerary.id === fastestId}
+        onPress={() => navigation.navigate('RouteDetail', trip)}
+        style={styles.block}
+      />
+    );
+  }
+
+  return (
+    <SectionList
+      sections={sections}
+      renderSectionHeader={renderDateHeader}
+      renderItem={renderItinerary}
+      stickySectionHeadersEnabled={false}
+      refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+      contentContainerStyle={contentPadding}
+      ListHeaderComponent={
+        <>
+          {!isLive && <ScheduledTimesNotice style={styles.block} />}
+          <ItineraryAlerts itineraries={itineraries} style={styles.block} />
+          <PageButton direction={topDirection} icon="chevron-up" pager={getPager(topDirection)} />
+        </>
+      }
+      ListFooterComponent={
+        <View style={styles.footer}>
+          <PageButton
+            direction={bottomDirection}
+            icon="chevron-down"
+            pager={getPager(bottomDirection)}
+          />
+          <TimetableAttribution attribution={attribution} />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { marginBottom: 10 },
+  date: { marginTop: spacing.small, marginBottom: spacing.medium },
+  footer: { gap: spacing.small },
+});
