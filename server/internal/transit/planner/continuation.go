@@ -10,7 +10,7 @@ func (s *search) scanContinuations(current boardingIndex) {
 		return
 	}
 	p := &s.network.patterns[later.pattern]
-	for later.run.day++; p.getArrival(later.run, p.getLastPosition()) < s.bounds.endTime; later.run.day++ {
+	for later.run.day++; p.getTimes(later.run).getArrival(p.getLastPosition()) < s.bounds.endTime; later.run.day++ {
 		if s.days.byCalendar[p.calendars[0]].contains(later.run.day) {
 			s.stayOnBoard(s.addBoarding(later))
 		}
@@ -20,13 +20,13 @@ func (s *search) scanContinuations(current boardingIndex) {
 func (s *search) stayOnBoard(current boardingIndex) {
 	from := s.boardings[current]
 	p := &s.network.patterns[from.pattern]
-	arrivalTime := p.getArrival(from.run, p.getLastPosition())
+	arrivalTime := p.getTimes(from.run).getArrival(p.getLastPosition())
 	for _, link := range p.continuations {
 		nextRun := run{day: from.run.day + link.dayOffset}
 		for _, index := range s.network.continuedPatterns[link.trip] {
 			next := &s.network.patterns[index]
 			remainingDays := s.days.byCalendar[next.calendars[0]] &^ s.continuedDays[index]
-			if remainingDays.contains(nextRun.day) && next.getDeparture(nextRun, 0) >= arrivalTime {
+			if remainingDays.contains(nextRun.day) && next.getTimes(nextRun).getDeparture(0) >= arrivalTime {
 				s.continuedDays[index] |= newDaySet(nextRun.day)
 				s.scanContinuedRun(s.addBoarding(boarding{pattern: index, run: nextRun, previous: current}))
 			}

@@ -9,15 +9,16 @@ import (
 
 // coverage is a routing.Coverage with its area resolved to nodes.
 type coverage struct {
-	modes []routing.Mode
+	includesBus, includesTrain bool
 	// includesNode is indexed by timetable.NodeIndex.
 	includesNode []bool
 }
 
 func newUnrestrictedCoverage(t *timetable.Timetable) coverage {
 	return coverage{
-		modes:        []routing.Mode{routing.ModeBus, routing.ModeTrain},
-		includesNode: slices.Repeat([]bool{true}, len(t.Nodes)),
+		includesBus:   true,
+		includesTrain: true,
+		includesNode:  slices.Repeat([]bool{true}, len(t.Nodes)),
 	}
 }
 
@@ -32,12 +33,18 @@ func (p *Planner) resolveCoverages(sources []routing.Coverage) []coverage {
 			childStop := p.timetable.Nodes[node].ChildStop
 			includesNode[node] = source.Area.Contains(p.timetable.ChildStops[childStop].Position)
 		}
-		coverages[index] = coverage{modes: source.Modes, includesNode: includesNode}
+		coverages[index] = coverage{
+			includesBus:   slices.Contains(source.Modes, routing.ModeBus),
+			includesTrain: slices.Contains(source.Modes, routing.ModeTrain),
+			includesNode:  includesNode,
+		}
 	}
 	return coverages
 }
 
-func (c *coverage) includesMode(p *pattern) bool { return slices.Contains(c.modes, p.mode) }
+func (c *coverage) includesMode(p *pattern) bool {
+	return p.isTrain && c.includesTrain || !p.isTrain && c.includesBus
+}
 
 // isRideCovered reports whether one coverage includes the pattern's mode and the stops at both positions.
 func isRideCovered(coverages []coverage, p *pattern, from, to int32) bool {

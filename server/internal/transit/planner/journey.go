@@ -22,9 +22,9 @@ type ride struct {
 	staysOnBoard bool
 }
 
-func (r ride) getDeparture() seconds { return r.pattern.getDeparture(r.run, r.from) }
+func (r ride) getDeparture() seconds { return r.pattern.getTimes(r.run).getDeparture(r.from) }
 
-func (r ride) getArrival() seconds { return r.pattern.getArrival(r.run, r.to) }
+func (r ride) getArrival() seconds { return r.pattern.getTimes(r.run).getArrival(r.to) }
 
 func (j *journey) isWalk() bool { return len(j.rides) == 0 && !j.usesShuttle }
 

@@ -62,7 +62,7 @@ func (r *request) newLeg(mode routing.Mode, from, to Waypoint, departureTime, ar
 func (r *request) newRideLeg(source ride) Leg {
 	p := source.pattern
 	from, to := r.getNodeWaypoint(p.stops[source.from].Node), r.getNodeWaypoint(p.stops[source.to].Node)
-	leg := r.newLeg(p.mode, from, to, source.getDeparture(), source.getArrival())
+	leg := r.newLeg(r.timetable.GetRoute(p.trips[source.run.row]).Mode, from, to, source.getDeparture(), source.getArrival())
 	leg.Ride = &Ride{
 		Run:          timetable.Run{Trip: p.trips[source.run.row], ServiceDate: r.date.AddDays(int(source.run.day))},
 		FromPosition: int(source.from),

@@ -17,31 +17,18 @@ type pattern struct {
 	distinctCalendars []calendarIndex
 	// departures is grouped by position, for the binary search when boarding.
 	departures []seconds
-	// arrivals is grouped by row, for the scan while riding.
-	arrivals      []seconds
-	mode          routing.Mode
+	// times is grouped by row, for the scan while riding.
+	times         []timetable.StopTime
+	isTrain       bool
 	continuations []continuation
-}
-
-// run is a row of a pattern on an oriented day, which counts from the query's date.
-type run struct {
-	day, row int32
 }
 
 func (p *pattern) getDepartures(position int32) []seconds {
 	return p.departures[int(position)*len(p.trips):][:len(p.trips)]
 }
 
-func (p *pattern) getArrivals(row int32) []seconds {
-	return p.arrivals[int(row)*len(p.stops):][:len(p.stops)]
-}
-
-func (p *pattern) getDeparture(r run, position int32) seconds {
-	return getDayStart(r.day) + p.getDepartures(position)[r.row]
-}
-
-func (p *pattern) getArrival(r run, position int32) seconds {
-	return getDayStart(r.day) + p.getArrivals(r.row)[position]
+func (p *pattern) getTimes(r run) runTimes {
+	return runTimes{dayStart: getDayStart(r.day), times: p.times[int(r.row)*len(p.stops):][:len(p.stops)]}
 }
 
 func (p *pattern) getLastPosition() int32 { return int32(len(p.stops) - 1) }
@@ -64,12 +51,12 @@ func newScheduledPattern(t *timetable.Timetable, source timetable.Pattern, d dir
 // newPattern orients stops and rows, which are both in order of time.
 func newPattern(mode routing.Mode, stops []timetable.PatternStop, rows []patternRow, d direction) pattern {
 	p := pattern{
-		mode:       mode,
+		isTrain:    mode == routing.ModeTrain,
 		stops:      make([]timetable.PatternStop, len(stops)),
 		trips:      make([]timetable.TripIndex, len(rows)),
 		calendars:  make([]calendarIndex, len(rows)),
 		departures: make([]seconds, len(rows)*len(stops)),
-		arrivals:   make([]seconds, len(rows)*len(stops)),
+		times:      make([]timetable.StopTime, len(rows)*len(stops)),
 	}
 	for position, stop := range orientSlice(d, stops) {
 		stop.CanBoard, stop.CanAlight = orientPair(d, stop.CanBoard, stop.CanAlight)
@@ -80,7 +67,8 @@ func newPattern(mode routing.Mode, stops []timetable.PatternStop, rows []pattern
 		for sourcePosition, stopTime := range row.times {
 			position, _ := orientPair(d, sourcePosition, len(stops)-1-sourcePosition)
 			arrival, departure := d.orientInterval(stopTime.Arrival, stopTime.Departure)
-			p.arrivals[index*len(stops)+position], p.departures[position*len(rows)+index] = arrival, departure
+			p.times[index*len(stops)+position] = timetable.StopTime{Arrival: arrival, Departure: departure}
+			p.departures[position*len(rows)+index] = departure
 		}
 	}
 	p.distinctCalendars = slices.Clone(slices.Compact(slices.Sorted(slices.Values(p.calendars))))

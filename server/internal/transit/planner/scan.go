@@ -1,10 +1,6 @@
 package planner
 
-import (
-	"slices"
-
-	"kinme.app/server/internal/transit/timetable"
-)
+import "kinme.app/server/internal/transit/timetable"
 
 // boardingIndex refers to search.boardings.
 type boardingIndex int32
@@ -40,6 +36,9 @@ func (s *search) scanPatterns() {
 		}
 	}
 	for _, index := range s.queue.members {
+		if s.days.byPattern[index] == 0 {
+			continue
+		}
 		for coverageIndex := range s.coverages {
 			if c := &s.coverages[coverageIndex]; c.includesMode(&s.network.patterns[index]) {
 				s.scanPattern(index, s.queue.firstPositions[index], noBoarding, c)
@@ -49,33 +48,26 @@ func (s *search) scanPatterns() {
 	s.queue.clear()
 }
 
-// scanPattern moves along a pattern on the earliest run that can be boarded so far.
+// scanPattern moves along a pattern on the earliest run that can be boarded so far. It looks for
+// another run only where the passenger is in time for the one before the current run.
 func (s *search) scanPattern(index patternIndex, firstPosition int32, current boardingIndex, c *coverage) {
 	p := &s.network.patterns[index]
-	readyTimes, remaining := s.rounds[s.round-1].readyTimes, s.bounds.afterAlighting[s.round]
-	var arrivals []seconds
-	var dayStart seconds
+	readyTimes, arrivalTimes := s.rounds[s.round-1].readyTimes, s.arrivalTimes
+	onBoard, previous := p.getTimes(afterAllRuns), p.getTimes(afterAllRuns)
 	if current != noBoarding {
-		arrivals, dayStart = p.getArrivals(0), getDayStart(s.boardings[current].run.day)
+		onBoard, previous = p.getTimes(s.boardings[current].run), p.getTimes(beforeAllRuns)
 	}
 
 	for position := firstPosition; int(position) < len(p.stops); position++ {
 		stop := p.stops[position]
-		if !c.includesNode[stop.Node] {
-			continue
+		if time := onBoard.getArrival(position); time < arrivalTimes[stop.Node] && stop.CanAlight && c.includesNode[stop.Node] {
+			s.improveArrivalTime(stop.Node, time, alighting{boarding: current, position: position})
 		}
-		if current != noBoarding && stop.CanAlight {
-			time := dayStart + arrivals[position]
-			if time < s.arrivalTimes[stop.Node] && s.bounds.admits(time, remaining[stop.Node]) {
-				s.arrivalTimes[stop.Node] = time
-				s.rounds[s.round].alightings[stop.Node] = alighting{boarding: current, position: position}
-				s.arrivedNodes.add(stop.Node)
-			}
-		}
-		if s.readyNodes.contains[stop.Node] && stop.CanBoard {
-			if earlier, found := s.findEarlierRun(index, position, readyTimes[stop.Node], current); found {
-				current = s.addBoarding(boarding{pattern: index, run: earlier, position: position, previous: noBoarding})
-				arrivals, dayStart = p.getArrivals(earlier.row), getDayStart(earlier.day)
+		if time := readyTimes[stop.Node]; time <= previous.getDeparture(position) && stop.CanBoard && c.includesNode[stop.Node] {
+			missed, caught := s.days.findAdjacentRuns(p, s.days.byPattern[index], position, time)
+			onBoard, previous = p.getTimes(caught), p.getTimes(missed)
+			if caught != afterAllRuns {
+				current = s.addBoarding(boarding{pattern: index, run: caught, position: position, previous: noBoarding})
 			}
 		}
 	}
@@ -85,40 +77,11 @@ func (s *search) scanPattern(index patternIndex, firstPosition int32, current bo
 	}
 }
 
-// findEarlierRun returns the first run that leaves position at readyTime or later, if it precedes
-// the current boarding's run and can still reach the target in time.
-func (s *search) findEarlierRun(
-	index patternIndex, position int32, readyTime seconds, current boardingIndex,
-) (run, bool) {
-	p := &s.network.patterns[index]
-	departures := p.getDepartures(position)
-	latestTime := s.bounds.endTime + s.bounds.offset - s.bounds.beforeBoarding[p.stops[position].Node]
-	if current == noBoarding {
-		return s.findRun(index, departures, readyTime, latestTime)
+// improveArrivalTime sets an earlier arrival time, unless the target is out of reach from there.
+func (s *search) improveArrivalTime(node timetable.NodeIndex, time seconds, label alighting) {
+	if s.bounds.admits(time, s.bounds.afterAlighting[s.round][node]) {
+		s.arrivalTimes[node] = time
+		s.rounds[s.round].alightings[node] = label
+		s.arrivedNodes.add(node)
 	}
-	currentRun := s.boardings[current].run
-	dayStart := getDayStart(currentRun.day)
-	if currentRun.row > 0 && dayStart+departures[currentRun.row-1] < readyTime {
-		return run{}, false
-	}
-	first, found := s.findRun(index, departures, readyTime, min(latestTime, dayStart+departures[currentRun.row]))
-	return first, found && first != currentRun
-}
-
-// findRun returns the first run with one of a position's departures from earliestTime to latestTime.
-func (s *search) findRun(index patternIndex, departures []seconds, earliestTime, latestTime seconds) (run, bool) {
-	calendars := s.network.patterns[index].calendars
-	firstDay := getDay(earliestTime - departures[len(departures)-1] + timetable.Day - 1)
-	for day := firstDay; getDayStart(day)+departures[0] <= latestTime; day++ {
-		if !s.days.byPattern[index].contains(day) {
-			continue
-		}
-		row, _ := slices.BinarySearch(departures, earliestTime-getDayStart(day))
-		for ; row < len(departures) && getDayStart(day)+departures[row] <= latestTime; row++ {
-			if s.days.byCalendar[calendars[row]].contains(day) {
-				return run{day: day, row: int32(row)}, true
-			}
-		}
-	}
-	return run{}, false
 }

@@ -14,7 +14,7 @@ func (r *request) chooseFirstStop(first *ride, origin *terminal, departureTime s
 		from := int32(position)
 		a, found := origin.findAccess(stop.Node)
 		if found && stop.CanBoard && a.duration <= best.duration &&
-			origin.traverse(a, forward, departureTime) <= first.pattern.getDeparture(first.run, from) &&
+			origin.traverse(a, forward, departureTime) <= first.pattern.getTimes(first.run).getDeparture(from) &&
 			isRideCovered(r.coverages, first.pattern, from, first.to) {
 			best, first.from = a, from
 		}
@@ -30,7 +30,7 @@ func (r *request) chooseLastStop(last *ride, destination *terminal, arrivalTime 
 		stop := last.pattern.stops[to]
 		a, found := destination.findAccess(stop.Node)
 		if found && stop.CanAlight && a.duration < best.duration &&
-			destination.traverse(a, forward, last.pattern.getArrival(last.run, to)) <= arrivalTime &&
+			destination.traverse(a, forward, last.pattern.getTimes(last.run).getArrival(to)) <= arrivalTime &&
 			isRideCovered(r.coverages, last.pattern, last.from, to) {
 			best, last.to = a, to
 		}
@@ -43,7 +43,7 @@ func (r *request) chooseLastStop(last *ride, destination *terminal, arrivalTime 
 func (r *request) chooseTransferStops(before, after *ride) {
 	leastCost := unreachable
 	for to := before.from + 1; to <= before.pattern.getLastPosition(); to++ {
-		stop, arrivalTime := before.pattern.stops[to], before.pattern.getArrival(before.run, to)
+		stop, arrivalTime := before.pattern.stops[to], before.pattern.getTimes(before.run).getArrival(to)
 		if !stop.CanAlight || !isRideCovered(r.coverages, before.pattern, before.from, to) {
 			continue
 		}
@@ -53,7 +53,7 @@ func (r *request) chooseTransferStops(before, after *ride) {
 					continue
 				}
 				from := int32(position)
-				gap := after.pattern.getDeparture(after.run, from) - arrivalTime
+				gap := after.pattern.getTimes(after.run).getDeparture(from) - arrivalTime
 				cost := transferWeight*transfer.Duration - gap
 				if gap >= transfer.Duration && cost < leastCost && isRideCovered(r.coverages, after.pattern, from, after.to) {
 					leastCost, before.to, after.from = cost, to, from
