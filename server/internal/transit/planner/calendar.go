@@ -36,6 +36,10 @@ func newDaySet(day int32) daySet { return 1 << uint32(day+maxDay) }
 
 func (s daySet) contains(day int32) bool { return s&newDaySet(day) != 0 }
 
+func (s daySet) getFirst() int32 { return int32(bits.TrailingZeros64(uint64(s))) - maxDay }
+
+func (s daySet) getLast() int32 { return int32(bits.Len64(uint64(s))) - 1 - maxDay }
+
 func (s daySet) orient(d direction) daySet {
 	if d == backward {
 		return daySet(bits.Reverse64(uint64(s)) >> 1)

@@ -11,7 +11,7 @@ func (s *search) scanContinuations(current boardingIndex) {
 	}
 	p := &s.network.patterns[later.pattern]
 	for later.run.day++; p.getTimes(later.run).getArrival(p.getLastPosition()) < s.bounds.endTime; later.run.day++ {
-		if s.days.byCalendar[p.calendars[0]].contains(later.run.day) {
+		if s.days.byCalendar[p.rows[0].calendar].contains(later.run.day) {
 			s.stayOnBoard(s.addBoarding(later))
 		}
 	}
@@ -25,7 +25,7 @@ func (s *search) stayOnBoard(current boardingIndex) {
 		nextRun := run{day: from.run.day + link.dayOffset}
 		for _, index := range s.network.continuedPatterns[link.trip] {
 			next := &s.network.patterns[index]
-			remainingDays := s.days.byCalendar[next.calendars[0]] &^ s.continuedDays[index]
+			remainingDays := s.days.byCalendar[next.rows[0].calendar] &^ s.continuedDays[index]
 			if remainingDays.contains(nextRun.day) && next.getTimes(nextRun).getDeparture(0) >= arrivalTime {
 				s.continuedDays[index] |= newDaySet(nextRun.day)
 				s.scanContinuedRun(s.addBoarding(boarding{pattern: index, run: nextRun, previous: current}))

@@ -47,6 +47,6 @@ func (p *Planner) hasConnection(query Query) bool {
 	r := p.newRequest(query)
 	defer r.release()
 	return slices.ContainsFunc(r.listTerminalPairs(), func(terminals terminalPair) bool {
-		return len(r.findOutcomes(terminals, r.startTime)) > 0
+		return len(r.findOutcomesOnce(terminals)) > 0
 	})
 }

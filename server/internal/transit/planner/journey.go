@@ -30,13 +30,6 @@ func (j *journey) isWalk() bool { return len(j.rides) == 0 && !j.usesShuttle }
 
 func (j *journey) getDuration() seconds { return j.endTime - j.startTime }
 
-// findOutcomes runs the outward search: for the earliest arrivals, or with ArriveBy the latest departures.
-func (r *request) findOutcomes(terminals terminalPair, startTime seconds) []outcome {
-	input := r.newSearchInput(r.direction, terminals, startTime)
-	input.bounds = newStaticBounds(r.horizon, r.zeroDurations)
-	return r.outward.run(input)
-}
-
 // completeJourney returns the shortest journey with an outcome of the latest findOutcomes call. The
 // reverse search finds its other end. Rides always come from a forward search, if need be a final
 // one, which takes the first possible connection at each change and leaves later ones as fallbacks.

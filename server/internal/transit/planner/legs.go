@@ -60,11 +60,11 @@ func (r *request) newLeg(mode routing.Mode, from, to Waypoint, departureTime, ar
 }
 
 func (r *request) newRideLeg(source ride) Leg {
-	p := source.pattern
+	p, trip := source.pattern, source.pattern.rows[source.run.row].trip
 	from, to := r.getNodeWaypoint(p.stops[source.from].Node), r.getNodeWaypoint(p.stops[source.to].Node)
-	leg := r.newLeg(r.timetable.GetRoute(p.trips[source.run.row]).Mode, from, to, source.getDeparture(), source.getArrival())
+	leg := r.newLeg(r.timetable.GetRoute(trip).Mode, from, to, source.getDeparture(), source.getArrival())
 	leg.Ride = &Ride{
-		Run:          timetable.Run{Trip: p.trips[source.run.row], ServiceDate: r.date.AddDays(int(source.run.day))},
+		Run:          timetable.Run{Trip: trip, ServiceDate: r.date.AddDays(int(source.run.day))},
 		FromPosition: int(source.from),
 		ToPosition:   int(source.to),
 		StaysOnBoard: source.staysOnBoard,

@@ -17,6 +17,8 @@ type network struct {
 	// visits and transfers are indexed by timetable.NodeIndex.
 	visits    [][]visit
 	transfers [][]timetable.Transfer
+	// hops holds, for each node, its transfers and the shortest rides to each next stop.
+	hops [][]timetable.Transfer
 	// continuations lists the trips that a passenger can stay on board for after a trip.
 	continuations map[timetable.TripIndex][]continuation
 	// continuedPatterns has an entry for each trip that a continuation leads to.
@@ -39,6 +41,7 @@ func newNetwork(t *timetable.Timetable, d direction) *network {
 		direction:         d,
 		visits:            make([][]visit, len(t.Nodes)),
 		transfers:         make([][]timetable.Transfer, len(t.Nodes)),
+		hops:              make([][]timetable.Transfer, len(t.Nodes)),
 		continuations:     map[timetable.TripIndex][]continuation{},
 		continuedPatterns: map[timetable.TripIndex][]patternIndex{},
 	}
@@ -46,12 +49,16 @@ func newNetwork(t *timetable.Timetable, d direction) *network {
 		for _, transfer := range node.Transfers {
 			from, to := orientPair(d, timetable.NodeIndex(index), transfer.To)
 			n.transfers[from] = append(n.transfers[from], timetable.Transfer{To: to, Duration: transfer.Duration})
+			n.addHop(from, to, transfer.Duration)
 		}
 	}
 	for _, link := range t.Continuations {
 		from, to := orientPair(d, link.From, link.To)
 		n.continuations[from] = append(n.continuations[from], continuation{to, int32(t.GetDayOffset(link))})
 		n.continuedPatterns[to] = nil
+		fromStops, toStops := t.Patterns[t.Trips[link.From].Pattern].Stops, t.Patterns[t.Trips[link.To].Pattern].Stops
+		fromNode, toNode := orientPair(d, fromStops[len(fromStops)-1].Node, toStops[0].Node)
+		n.addHop(fromNode, toNode, 0)
 	}
 	for _, source := range t.Patterns {
 		n.addPattern(newScheduledPattern(t, source, d), true, true)
@@ -61,7 +68,7 @@ func newNetwork(t *timetable.Timetable, d direction) *network {
 
 // addPattern indexes p. A passenger can stay on board only through a stop that is served.
 func (n *network) addPattern(p pattern, servesFirstStop, servesLastStop bool) {
-	index, trip := patternIndex(len(n.patterns)), p.trips[0]
+	index, trip := patternIndex(len(n.patterns)), p.rows[0].trip
 	if servesLastStop {
 		p.continuations = n.continuations[trip]
 	}
@@ -73,6 +80,7 @@ func (n *network) addPattern(p pattern, servesFirstStop, servesLastStop bool) {
 			n.visits[stop.Node] = append(n.visits[stop.Node], visit{pattern: index, position: int32(position)})
 		}
 	}
+	n.addPatternHops(&p)
 	n.patterns = append(n.patterns, p)
 }
 
@@ -81,9 +89,15 @@ func (n *network) clone() *network {
 	clone := *n
 	clone.patterns = slices.Clone(n.patterns)
 	clone.continuedPatterns = maps.Clone(n.continuedPatterns)
-	clone.visits = make([][]visit, len(n.visits))
-	for node, visits := range n.visits {
-		clone.visits[node] = slices.Clip(visits)
-	}
+	clone.visits, clone.hops = clipEach(n.visits), clipEach(n.hops)
 	return &clone
+}
+
+// clipEach returns lists that share their elements with the originals until they are appended to.
+func clipEach[T any](lists [][]T) [][]T {
+	clipped := make([][]T, len(lists))
+	for index, list := range lists {
+		clipped[index] = slices.Clip(list)
+	}
+	return clipped
 }

@@ -80,7 +80,7 @@ func (p *Planner) FindLastReturn(query Query, serviceDate clock.Date) (Itinerary
 		return Itinerary{}, false
 	}
 	terminals := r.newWalkingTerminals()
-	outcomes := r.findOutcomes(terminals, r.startTime)
+	outcomes := r.findOutcomesOnce(terminals)
 	if len(outcomes) == 0 {
 		return Itinerary{}, false
 	}

@@ -46,30 +46,33 @@ func (p *Planner) addCalendar(c calendar) calendarIndex {
 func (p *Planner) removeScheduledRun(removed timetable.Run) {
 	for _, n := range []*network{p.forward, p.backward} {
 		scheduled := &n.patterns[p.timetable.Trips[removed.Trip].Pattern]
-		row := slices.Index(scheduled.trips, removed.Trip)
-		reduced := p.calendars[scheduled.calendars[row]]
+		index := slices.IndexFunc(scheduled.rows, func(r row) bool { return r.trip == removed.Trip })
+		reduced := p.calendars[scheduled.rows[index].calendar]
 		reduced.excludedDates = append(slices.Clip(reduced.excludedDates), removed.ServiceDate)
-		scheduled.calendars = slices.Clone(scheduled.calendars)
-		scheduled.calendars[row] = p.addCalendar(reduced)
+		scheduled.rows = slices.Clone(scheduled.rows)
+		scheduled.rows[index].calendar = p.addCalendar(reduced)
 	}
 }
 
 func (p *Planner) addUpdatedRun(added timetable.Run, update timetable.RunUpdate) {
 	trip := &p.timetable.Trips[added.Trip]
-	row := patternRow{
+	expected := patternTrip{
 		trip:     added.Trip,
 		calendar: p.addCalendar(calendar{service: trip.Service, onlyDate: added.ServiceDate}),
 		times:    make([]timetable.StopTime, len(trip.Times)),
 	}
 	stops := slices.Clone(p.timetable.Patterns[trip.Pattern].Stops)
 	for position := range stops {
-		row.times[position] = update.GetStop(position).ApplyTo(trip.Times[position])
+		expected.times[position] = update.GetStop(position).ApplyTo(trip.Times[position])
 		if !update.ServesStop(position) {
 			stops[position].CanBoard, stops[position].CanAlight = false, false
+			// The lower bounds need times that never decrease, also at a skipped stop.
+			previousTime := expected.times[max(position-1, 0)].Departure
+			expected.times[position] = timetable.StopTime{Arrival: previousTime, Departure: previousTime}
 		}
 	}
 	for _, n := range []*network{p.forward, p.backward} {
-		updated := newPattern(p.timetable.GetRoute(added.Trip).Mode, stops, []patternRow{row}, n.direction)
+		updated := newPattern(p.timetable.GetRoute(added.Trip).Mode, stops, []patternTrip{expected}, n.direction)
 		servesFirstStop, servesLastStop := orientPair(n.direction, update.ServesStop(0), update.ServesStop(len(stops)-1))
 		n.addPattern(updated, servesFirstStop, servesLastStop)
 	}

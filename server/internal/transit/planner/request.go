@@ -23,11 +23,10 @@ type request struct {
 // workspace holds the searches of one request. completeJourney describes the three.
 type workspace struct {
 	outward, reverse, final *search
-	zeroDurations           []seconds
 }
 
 func newWorkspace(nodeCount int) *workspace {
-	return &workspace{newSearch(nodeCount), newSearch(nodeCount), newSearch(nodeCount), make([]seconds, nodeCount)}
+	return &workspace{newSearch(nodeCount), newSearch(nodeCount), newSearch(nodeCount)}
 }
 
 // newRequest takes a workspace from the pool. The caller must call release.

@@ -1,8 +1,7 @@
 package planner
 
 import (
-	"math/bits"
-	"slices"
+	"sort"
 
 	"kinme.app/server/internal/transit/timetable"
 )
@@ -20,28 +19,30 @@ var (
 )
 
 type runTimes struct {
-	dayStart seconds
-	times    []timetable.StopTime
+	startTime seconds
+	profile   []timetable.StopTime
 }
 
-func (r runTimes) getArrival(position int32) seconds { return r.dayStart + r.times[position].Arrival }
+func (r runTimes) getArrival(position int32) seconds {
+	return r.startTime + r.profile[position].Arrival
+}
 
 func (r runTimes) getDeparture(position int32) seconds {
-	return r.dayStart + r.times[position].Departure
+	return r.startTime + r.profile[position].Departure
 }
 
 // findAdjacentRuns returns the last run that leaves position before time, and the first that does not.
 func (a *activeDays) findAdjacentRuns(p *pattern, days daySet, position int32, time seconds) (missed, caught run) {
-	departures := p.getDepartures(position)
-	day := getDay(time - departures[len(departures)-1] + timetable.Day - 1)
-	row, _ := slices.BinarySearch(departures, time-getDayStart(day))
+	getDeparture := func(row int) seconds { return p.getTimes(run{row: int32(row)}).getDeparture(position) }
+	day := getDay(time - getDeparture(len(p.rows)-1) + timetable.Day - 1)
+	row := sort.Search(len(p.rows), func(row int) bool { return getDayStart(day)+getDeparture(row) >= time })
 	return a.findRunBefore(p, days, day, row), a.findRunFrom(p, days, day, row)
 }
 
 func (a *activeDays) findRunFrom(p *pattern, days daySet, day int32, row int) run {
 	for ; day <= days.getLast(); day, row = day+1, 0 {
-		for ; days.contains(day) && row < len(p.calendars); row++ {
-			if a.byCalendar[p.calendars[row]].contains(day) {
+		for ; days.contains(day) && row < len(p.rows); row++ {
+			if a.byCalendar[p.rows[row].calendar].contains(day) {
 				return run{day: day, row: int32(row)}
 			}
 		}
@@ -50,16 +51,12 @@ func (a *activeDays) findRunFrom(p *pattern, days daySet, day int32, row int) ru
 }
 
 func (a *activeDays) findRunBefore(p *pattern, days daySet, day int32, row int) run {
-	for ; day >= days.getFirst(); day, row = day-1, len(p.calendars) {
+	for ; day >= days.getFirst(); day, row = day-1, len(p.rows) {
 		for ; days.contains(day) && row > 0; row-- {
-			if a.byCalendar[p.calendars[row-1]].contains(day) {
+			if a.byCalendar[p.rows[row-1].calendar].contains(day) {
 				return run{day: day, row: int32(row - 1)}
 			}
 		}
 	}
 	return beforeAllRuns
 }
-
-func (s daySet) getFirst() int32 { return int32(bits.TrailingZeros64(uint64(s))) - maxDay }
-
-func (s daySet) getLast() int32 { return int32(bits.Len64(uint64(s))) - 1 - maxDay }

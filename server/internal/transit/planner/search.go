@@ -119,6 +119,9 @@ func (s *search) relaxTransfers() {
 	s.readyNodes.clear()
 	for _, node := range s.arrivedNodes.members {
 		arrivalTime := s.arrivalTimes[node]
+		if !s.bounds.admits(arrivalTime, s.bounds.afterAlighting[s.round][node]) {
+			continue
+		}
 		for _, transfer := range s.network.transfers[node] {
 			time := arrivalTime + transfer.Duration
 			if time < labels.readyTimes[transfer.To] && s.improveReadyTime(transfer.To, time) {

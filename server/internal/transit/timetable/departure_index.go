@@ -14,8 +14,21 @@ type scheduledDeparture struct {
 	trip     TripIndex
 	service  ServiceIndex
 	position int32
-	// line is the first route with this route's name. Many feeds give each branch a route of its own.
-	line RouteIndex
+	heading  *heading
+}
+
+// heading is the line and direction in which departures leave a stop.
+type heading struct {
+	// line is the first route with route's name. Many feeds give each branch a route of its own.
+	line, route RouteIndex
+	direction   int8
+	nextStop    StopIndex
+}
+
+// matches reports whether both are one line with the same next stop, or one route with the same direction_id.
+func (h *heading) matches(other *heading) bool {
+	return h.line == other.line && h.nextStop == other.nextStop ||
+		h.route == other.route && h.direction == other.direction && h.direction != gtfs.None
 }
 
 type patternPosition struct {
@@ -42,15 +55,18 @@ func (t *Timetable) indexDepartures() {
 func (t *Timetable) sortDepartures(positions []patternPosition) []scheduledDeparture {
 	var departures []scheduledDeparture
 	for _, at := range positions {
-		name := t.GetRoute(at.pattern.Trips[0]).Name
-		line := RouteIndex(slices.IndexFunc(t.Routes, func(route Route) bool { return route.Name == name }))
+		headingByVariant := map[VariantIndex]*heading{}
 		for _, trip := range at.pattern.Trips {
+			variant := t.Trips[trip].Variant
+			if headingByVariant[variant] == nil {
+				headingByVariant[variant] = t.newHeading(&t.Variants[variant], at.position)
+			}
 			departures = append(departures, scheduledDeparture{
 				time:     t.Trips[trip].Times[at.position].Departure,
 				trip:     trip,
 				service:  t.Trips[trip].Service,
 				position: at.position,
-				line:     line,
+				heading:  headingByVariant[variant],
 			})
 		}
 	}
@@ -60,11 +76,12 @@ func (t *Timetable) sortDepartures(positions []patternPosition) []scheduledDepar
 	return departures
 }
 
-// hasSameDirection reports whether two departures have the same next stop, or one route's same direction_id.
-func (t *Timetable) hasSameDirection(a, b scheduledDeparture) bool {
-	first, second := t.GetVariant(a.trip), t.GetVariant(b.trip)
-	if first.Route == second.Route && first.Direction != gtfs.None && first.Direction == second.Direction {
-		return true
+func (t *Timetable) newHeading(variant *Variant, position int32) *heading {
+	name := t.Routes[variant.Route].Name
+	return &heading{
+		line:      RouteIndex(slices.IndexFunc(t.Routes, func(route Route) bool { return route.Name == name })),
+		route:     variant.Route,
+		direction: variant.Direction,
+		nextStop:  t.ChildStops[variant.Stops[position+1].ChildStop].Stop,
 	}
-	return t.ChildStops[first.Stops[a.position+1].ChildStop].Stop == t.ChildStops[second.Stops[b.position+1].ChildStop].Stop
 }

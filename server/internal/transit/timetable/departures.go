@@ -101,8 +101,7 @@ func (c *departureCollector) insert(departure Departure) {
 func (c *departureCollector) isLastOfDay(departure Departure) bool {
 	t, current, serviceDate := c.timetable, c.scheduled[departure.index], departure.Run.ServiceDate
 	for _, later := range c.scheduled[departure.index+1:] {
-		if later.line == current.line && later.trip != current.trip &&
-			t.hasSameDirection(current, later) && t.isServed(later, serviceDate, c.overlay) {
+		if later.heading.matches(current.heading) && later.trip != current.trip && t.isServed(later, serviceDate, c.overlay) {
 			return false
 		}
 	}

@@ -1,0 +1,57 @@
+package planner
+
+import (
+	"slices"
+
+	"kinme.app/server/internal/transit/timetable"
+)
+
+// cursor is the progress of the repeated search between two terminals.
+type cursor struct {
+	terminals terminalPair
+	// time is the oriented time before which every journey's start is known.
+	time seconds
+	// leastDurations holds a lower bound of the duration from each node to the target.
+	leastDurations []seconds
+}
+
+func (r *request) newCursor(terminals terminalPair) *cursor {
+	_, target := orientPair(r.direction, terminals.origin, terminals.destination)
+	return &cursor{terminals, r.startTime, r.getNetwork(-r.direction).listLeastDurations(target)}
+}
+
+// findOutcomes runs the outward search: for the earliest arrivals, or with ArriveBy the latest departures.
+func (r *request) findOutcomes(c *cursor) []outcome {
+	input := r.newSearchInput(r.direction, c.terminals, c.time)
+	input.bounds = newStaticBounds(r.horizon, c.leastDurations)
+	return r.outward.run(input)
+}
+
+// findOutcomesOnce searches without lower bounds, which cost more than they save in a single search.
+func (r *request) findOutcomesOnce(terminals terminalPair) []outcome {
+	return r.findOutcomes(&cursor{terminals, r.startTime, make([]seconds, len(r.timetable.Nodes))})
+}
+
+// advanceCursor adds the journeys that are best from the cursor's time, and moves it past the first.
+func (r *request) advanceCursor(c *cursor, journeys []*journey) []*journey {
+	outcomes := r.findOutcomes(c)
+	c.time = unreachable
+	for _, result := range outcomes {
+		index := slices.IndexFunc(journeys, func(j *journey) bool {
+			return j.terminals == c.terminals && j.endTime == result.endTime &&
+				j.transferCount == c.terminals.getTransferCount(result.rideCount)
+		})
+		if index < 0 {
+			index = len(journeys)
+			journeys = append(journeys, r.completeJourney(c.terminals, result))
+		}
+		c.time = min(c.time, getNextMinute(journeys[index].startTime))
+	}
+	return journeys
+}
+
+// getNextMinute returns the first whole minute after time, which may be negative.
+func getNextMinute(time seconds) seconds {
+	secondOfMinute := (time%timetable.Minute + timetable.Minute) % timetable.Minute
+	return time - secondOfMinute + timetable.Minute
+}

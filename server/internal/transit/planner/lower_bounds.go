@@ -1,0 +1,57 @@
+package planner
+
+import (
+	"slices"
+
+	"kinme.app/server/internal/transit/timetable"
+)
+
+// addHop records that a passenger may get from one node to another in duration.
+func (n *network) addHop(from, to timetable.NodeIndex, duration seconds) {
+	isAsShort := func(hop timetable.Transfer) bool { return hop.To == to && hop.Duration <= duration }
+	if from != to && !slices.ContainsFunc(n.hops[from], isAsShort) {
+		n.hops[from] = append(n.hops[from], timetable.Transfer{To: to, Duration: duration})
+	}
+}
+
+func (n *network) addPatternHops(p *pattern) {
+	for position := range p.getLastPosition() {
+		shortest := unreachable
+		for profile := range slices.Chunk(p.profiles, len(p.stops)) {
+			shortest = min(shortest, profile[position+1].Arrival-profile[position].Departure)
+		}
+		n.addHop(p.stops[position].Node, p.stops[position+1].Node, max(shortest, 0))
+	}
+}
+
+// listLeastDurations returns, for each node, the duration from source if no vehicle had to be waited
+// for. It is Dijkstra's algorithm with one bucket of nodes for each minute.
+func (n *network) listLeastDurations(source *terminal) []seconds {
+	durations := slices.Repeat([]seconds{unreachable}, len(n.hops))
+	var buckets [][]timetable.NodeIndex
+	improve := func(node timetable.NodeIndex, duration seconds) {
+		durations[node] = duration
+		minute := int(duration / timetable.Minute)
+		for len(buckets) <= minute {
+			buckets = append(buckets, nil)
+		}
+		buckets[minute] = append(buckets[minute], node)
+	}
+	for _, a := range source.accesses {
+		improve(a.node, a.duration)
+	}
+	for minute := 0; minute < len(buckets); minute++ {
+		for index := 0; index < len(buckets[minute]); index++ {
+			node := buckets[minute][index]
+			if int(durations[node]/timetable.Minute) < minute {
+				continue
+			}
+			for _, hop := range n.hops[node] {
+				if duration := durations[node] + hop.Duration; duration < durations[hop.To] {
+					improve(hop.To, duration)
+				}
+			}
+		}
+	}
+	return durations
+}
