@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { ToastHost } from './src/components/ToastHost';
 import { DependenciesContext } from './src/context/DependenciesContext';
 import { createRuntime } from './src/createRuntime';
@@ -18,6 +19,7 @@ import { useReminderSync } from './src/hooks/useReminderSync';
 import { useShuttleReminderCleanup } from './src/hooks/useShuttleReminderCleanup';
 import { useStartup } from './src/hooks/useStartup';
 import { useTicketSync } from './src/hooks/useTicketSync';
+import { RecoveryNavigator } from './src/navigation/RecoveryNavigator';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { colors } from './src/styles/colors';
 import { paperTheme } from './src/styles/paperTheme';
@@ -36,8 +38,12 @@ export default function App({ dependencies }) {
             <I18nextProvider i18n={runtime.i18n}>
               <ThemeProvider theme={paperTheme}>
                 <StatusBar style="light" />
-                <BackgroundTasks />
-                <RootNavigator />
+                <ErrorBoundary renderFallback={() => null}>
+                  <BackgroundTasks />
+                </ErrorBoundary>
+                <ErrorBoundary renderFallback={(reset) => <RecoveryNavigator onRestart={reset} />}>
+                  <RootNavigator />
+                </ErrorBoundary>
                 <ToastHost />
               </ThemeProvider>
             </I18nextProvider>

@@ -17,7 +17,8 @@ function assertReleaseApiUrl(apiUrl) {
 }
 
 module.exports = function createAppConfig() {
-  if (process.env.NODE_ENV === 'production') assertReleaseApiUrl(process.env.EXPO_PUBLIC_API_URL);
+  const environment = process.env;
+  if (environment.NODE_ENV === 'production') assertReleaseApiUrl(environment.EXPO_PUBLIC_API_URL);
 
   return {
     name: 'Kinme',
@@ -76,8 +77,8 @@ module.exports = function createAppConfig() {
       [
         'react-native-maps',
         {
-          iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_KEY,
-          androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY,
+          iosGoogleMapsApiKey: environment.GOOGLE_MAPS_IOS_KEY,
+          androidGoogleMapsApiKey: environment.GOOGLE_MAPS_ANDROID_KEY,
         },
       ],
     ],
