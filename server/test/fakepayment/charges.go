@@ -69,7 +69,9 @@ func (g *Gateway) recordCharge(orderID string, body chargeRequest) (isNew bool) 
 	if g.outcome == OutcomeDecline || !g.isChargeable(body.VaultID) || !g.options.Clock.Now().Before(body.ExpiresAt) {
 		status = StatusDeclined
 	}
-	charge := &Charge{ID: "ch_" + rand.Text(), OrderID: orderID, AmountJPY: body.AmountJPY, Status: status, RequestCount: 1}
+	charge := &Charge{
+		ID: "ch_" + rand.Text(), OrderID: orderID, AmountJPY: body.AmountJPY, Status: status, RequestCount: 1,
+	}
 	g.charges = append(g.charges, charge)
 	g.chargesByOrderID[orderID] = charge
 	return true

@@ -36,8 +36,8 @@ func submitCardForm(t *testing.T, number, expiry, cvc string) *payment.Card {
 	gateway, client := startGateway(t)
 	session, err := client.CreateVaultSession(t.Context(), "https://kinme.example/return", locale.English)
 	assert.NoError(t, err)
-	form := url.Values{"number": {number}, "expiry": {expiry}, "cvc": {cvc}}
-	request := httptest.NewRequestWithContext(t.Context(), http.MethodPost, session.FormURL, strings.NewReader(form.Encode()))
+	form := strings.NewReader(url.Values{"number": {number}, "expiry": {expiry}, "cvc": {cvc}}.Encode())
+	request := httptest.NewRequestWithContext(t.Context(), http.MethodPost, session.FormURL, form)
 	request.Header.Set("Content-Type", "application/x-www-form-urlencoded")
 	gateway.ServeHTTP(httptest.NewRecorder(), request)
 	card, err := client.GetVaultSession(t.Context(), session.ID)

@@ -41,7 +41,9 @@ func (c *client) buyItems(ctx context.Context, random *rand.Rand) error {
 		body.ProductID, body.ExpectedTotalJpy = &fixture.Product.ID, body.Quantity*fixture.Product.PriceJPY
 	}
 	var result api.OrderResult
-	request := call{method: http.MethodPost, path: "/orders", idempotencyKey: uuid.NewString(), body: body, result: &result}
+	request := call{
+		method: http.MethodPost, path: "/orders", idempotencyKey: uuid.NewString(), body: body, result: &result,
+	}
 	status, err := c.sendUntilAnswered(ctx, request)
 	c.statusByOrderKey[request.idempotencyKey] = status
 	for _, pass := range result.Passes {
