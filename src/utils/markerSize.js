@@ -1,3 +1,4 @@
+export const CAPTION_FONT_SIZE = 11;
 export const CAPTION_HEIGHT = 16;
 export const MAX_CAPTION_WIDTH = 168;
 

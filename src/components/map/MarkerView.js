@@ -2,7 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { applyOpacity, colors } from '../../styles/colors';
 import { sizes } from '../../styles/spacing';
-import { CAPTION_HEIGHT, getMarkerDiameter, MAX_CAPTION_WIDTH } from '../../utils/markerSize';
+import {
+  CAPTION_FONT_SIZE,
+  CAPTION_HEIGHT,
+  getMarkerDiameter,
+  MAX_CAPTION_WIDTH,
+} from '../../utils/markerSize';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
@@ -100,7 +105,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 3,
     borderRadius: 5,
     backgroundColor: applyOpacity(colors.background, 0.55),
-    fontSize: 11,
+    fontSize: CAPTION_FONT_SIZE,
     overflow: 'hidden',
   },
 });

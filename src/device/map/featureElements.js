@@ -33,8 +33,8 @@ export function createFeatureElements({
 }
 
 /** A drawn marker ignores changes to its view, so a new appearance mounts a new marker. */
-function getMarkerKey({ lat, lng, label, ...appearance }) {
-  return JSON.stringify(appearance);
+function getMarkerKey({ id, variant, color, icon, count, caption, isSelected }) {
+  return JSON.stringify([id, variant, color, icon, count, caption, isSelected]);
 }
 
 function GoogleMarker({ marker, onPress }) {

@@ -1,10 +1,96 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MapControls } from './explore/MapControls';
+import { MAP_HEADER_HEIGHT, MapHeader } from './explore/MapHeader';
+import { MapList } from './explore/MapList';
+import { PinSheet } from './explore/PinSheet';
+import { SUGGESTION_STRIP_HEIGHT, SuggestionStrip } from './explore/SuggestionStrip';
+import { useMapInteraction } from './explore/useMapInteraction';
+import { useMapMarkers } from './explore/useMapMarkers';
 import { Screen } from '../../components/Screen';
-import { TabHeader } from '../../components/TabHeader';
+import { REGION_BOUNDS } from '../../config/region';
+import { useDependencies } from '../../context/DependenciesContext';
+import { useMapLayers } from '../../hooks/useMapLayers';
+import { useSettingsStore } from '../../hooks/useStores';
 
 export function MapScreen() {
+  const { MapView } = useDependencies();
+  const insets = useSafeAreaInsets();
+  const layers = useMapLayers();
+  const hasPoiLayer = useSettingsStore((state) => state.mapLayers.pois);
+  const map = useMapInteraction();
+  const [isListOpen, setIsListOpen] = useState(false);
+  const [sheetHeight, setSheetHeight] = useState(0);
+
+  const { groups } = layers;
+  const { viewport, position, selectedItemId } = map;
+  const selectedItem = useMemo(
+    () => groups.flatMap(({ items }) => items).find(({ id }) => id === selectedItemId),
+    [groups, selectedItemId],
+  );
+  const markers = useMapMarkers({ groups, viewport, selectedItem, position });
+  const stripHeight = hasPoiLayer ? SUGGESTION_STRIP_HEIGHT : 0;
+  const bottomPadding = selectedItem ? sheetHeight : stripHeight;
+
+  function openList() {
+    map.clearSelection();
+    setIsListOpen(true);
+  }
+
+  function showOnMap(item) {
+    map.zoomToItem(item);
+    setIsListOpen(false);
+  }
+
   return (
-    <Screen>
-      <TabHeader title="Map" />
+    <Screen isFullBleed>
+      <View aria-hidden={isListOpen} style={styles.mapArea}>
+        <MapView
+          bounds={REGION_BOUNDS}
+          camera={map.camera}
+          padding={{ top: insets.top + MAP_HEADER_HEIGHT, bottom: bottomPadding }}
+          markers={isListOpen ? [] : markers}
+          onMarkerPress={map.pressMarker}
+          onPress={map.clearSelection}
+          onViewportChange={map.setViewport}
+          style={StyleSheet.absoluteFill}
+        />
+        {!isListOpen && (
+          <>
+            <MapHeader layers={layers} locationProblem={map.locationProblem} />
+            <MapControls
+              bottom={bottomPadding}
+              isLocating={map.isLocating}
+              onLocate={map.locateVisitor}
+              onOpenList={openList}
+            />
+            {hasPoiLayer && !selectedItem && (
+              <SuggestionStrip layers={layers} viewport={viewport} onSelect={map.zoomToItem} />
+            )}
+          </>
+        )}
+        {selectedItem && (
+          <PinSheet
+            item={selectedItem}
+            onHeightChange={setSheetHeight}
+            onClose={map.clearSelection}
+          />
+        )}
+      </View>
+      {isListOpen && (
+        <MapList
+          layers={layers}
+          center={viewport.center}
+          onShowOnMap={showOnMap}
+          onClose={() => setIsListOpen(false)}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  mapArea: { flex: 1, overflow: 'hidden' },
+});
