@@ -5,6 +5,7 @@ import (
 	"io/fs"
 	"os"
 	"path/filepath"
+	"slices"
 	"strings"
 )
 
@@ -15,12 +16,16 @@ type feedSource struct {
 	version string
 }
 
-// listFeedSources returns the feeds in directory, in order of name. Hidden entries are skipped, so
-// a feed can be copied in under such a name and then renamed.
+// listFeedSources returns the feeds in directory in order of name, or directory itself if it is a
+// feed. Hidden entries are skipped, so a feed can be copied in under such a name and then renamed.
 func listFeedSources(directory string) ([]feedSource, error) {
 	entries, err := os.ReadDir(directory)
 	if err != nil {
 		return nil, fmt.Errorf("read GTFS_DIRECTORY: %w", err)
+	}
+	if slices.ContainsFunc(entries, isStopTimesFile) {
+		path, err := filepath.Abs(directory)
+		return []feedSource{{id: filepath.Base(path), path: path, version: getSourceVersion(path)}}, err
 	}
 	var sources []feedSource
 	pathByID := map[string]string{}
@@ -37,6 +42,10 @@ func listFeedSources(directory string) ([]feedSource, error) {
 		sources = append(sources, feedSource{id: id, path: path, version: getSourceVersion(path)})
 	}
 	return sources, nil
+}
+
+func isStopTimesFile(entry fs.DirEntry) bool {
+	return strings.EqualFold(entry.Name(), "stop_times.txt")
 }
 
 func getFeedID(path string) (id string, isFeed bool) {

@@ -32,8 +32,8 @@ type arrival struct {
 type search struct {
 	*Network
 	Query
-	startTime int64
-	runs      []*run
+	startTime, endTime int64
+	runs               []*run
 	// arrivals holds the alightings of the previous round by stop, and is nil in the first round.
 	arrivals, nextArrivals [][]arrival
 	// nearbyArrivalTimes holds the earliest of arrivals at each stop's neighbours.
@@ -44,8 +44,10 @@ type search struct {
 // FindArrivalTimes returns, for each count from 0 to maxRideCount, the earliest arrival with at most
 // that many rides for a start at startTime or later. An arrival after endTime is Unreachable.
 func (n *Network) FindArrivalTimes(query Query, startTime, endTime int64, maxRideCount int) []int64 {
-	s := &search{Network: n, Query: query, startTime: startTime, isContinued: map[*run]bool{}}
-	s.runs = n.listRuns(startTime, endTime, query.OnlyDate)
+	s := &search{Network: n, Query: query, startTime: startTime, endTime: endTime, isContinued: map[*run]bool{}}
+	if n.components.isConnected(query) {
+		s.runs = n.listRuns(startTime, endTime, query.OnlyDate)
+	}
 	arrivalTimes := []int64{Unreachable}
 	for range maxRideCount {
 		s.rideAllRuns()
@@ -65,8 +67,8 @@ func (n *Network) FindArrivalTimes(query Query, startTime, endTime int64, maxRid
 func (s *search) rideAllRuns() {
 	s.nextArrivals = make([][]arrival, len(s.feed.Stops))
 	for _, r := range s.runs {
-		for position, stop := range r.stops {
-			if stop.canBoard && s.canReach(r, stop) {
+		for position := range r.stops {
+			if stop := &r.stops[position]; s.canReach(r, stop) && stop.canBoard {
 				s.ride(r, position)
 				if len(s.Coverages) == 0 {
 					break
@@ -86,7 +88,7 @@ func (s *search) rideAllRuns() {
 	}
 }
 
-func (s *search) canReach(r *run, stop runStop) bool {
+func (s *search) canReach(r *run, stop *runStop) bool {
 	if s.arrivals == nil {
 		accessSec, found := s.AccessSec[stop.stop]
 		return found && s.startTime+accessSec <= stop.departure
@@ -106,12 +108,12 @@ func (s *search) canReach(r *run, stop runStop) bool {
 
 func (s *search) ride(r *run, from int) {
 	for _, stop := range r.stops[from+1:] {
-		if stop.canAlight && s.isCovered(r, r.stops[from], stop) {
+		if stop.canAlight && stop.arrival <= s.endTime && s.isCovered(r, r.stops[from].stop, stop.stop) {
 			s.addArrival(stop.stop, arrival{stop.arrival, r.trip})
 		}
 	}
 	last := len(r.stops) - 1
-	if from == last || !s.isCovered(r, r.stops[from], r.stops[last]) {
+	if from == last || !s.isCovered(r, r.stops[from].stop, r.stops[last].stop) {
 		return
 	}
 	for _, rule := range s.feed.Transfers {
@@ -136,10 +138,10 @@ func (s *search) addArrival(stop gtfs.StopIndex, added arrival) {
 	}
 }
 
-func (s *search) isCovered(r *run, from, to runStop) bool {
+func (s *search) isCovered(r *run, from, to gtfs.StopIndex) bool {
 	return len(s.Coverages) == 0 || slices.ContainsFunc(s.Coverages, func(coverage routing.Coverage) bool {
 		mode := s.feed.Routes[s.feed.Trips[r.trip].Route].Mode
-		return coverage.CoversStop(mode, s.feed.Stops[from.stop].Position) &&
-			coverage.CoversStop(mode, s.feed.Stops[to.stop].Position)
+		return coverage.CoversStop(mode, s.feed.Stops[from].Position) &&
+			coverage.CoversStop(mode, s.feed.Stops[to].Position)
 	})
 }

@@ -18,6 +18,7 @@ const (
 type Network struct {
 	feed          *gtfs.Feed
 	neighbors     [][]gtfs.StopIndex
+	components    components
 	getChange     ChangeSource
 	latestTimeSec int64
 	runsByDate    map[clock.Date][]*run
@@ -39,6 +40,7 @@ func NewNetwork(feed *gtfs.Feed, getChange ChangeSource) *Network {
 			}
 		}
 	}
+	n.components = newComponents(feed, n.neighbors)
 	return n
 }
 

@@ -27,7 +27,7 @@ func (r *request) findDirectWalk() (*journey, bool) {
 
 func (r *request) findDirectShuttle() (*journey, bool) {
 	from, to := r.query.From, r.query.To
-	if !r.isInShuttleZone(from) || !r.isInShuttleZone(to) || !isShuttleUseful(from.Position, to.Position) {
+	if !r.isInShuttleZone(from) || !r.isInShuttleZone(to) || !isLongWalk(from.Position, to.Position) {
 		return nil, false
 	}
 	shuttle := terminal{shuttle: r.newShuttleRules(0, 0)}

@@ -13,18 +13,21 @@ const (
 	maxTransferCost = 30 * timetable.Minute
 	// maxWait is shorter than the nightly break of any service.
 	maxWait = 4 * timetable.Hour
+	// minMarginalRideGain is how much time a marginal ride must save to be worth its long walk.
+	minMarginalRideGain = 30 * timetable.Minute
 	// maxWalkLoss is how much later than a bus or train a plain walk may end and still be competitive.
 	maxWalkLoss = 10 * timetable.Minute
 )
 
-// filter reports whether other makes j useless. Its names read for a depart-at query; with ArriveBy
-// the same rule applies with departure and arrival exchanged.
+// filter reports whether other makes j useless. Since times are oriented, each rule applies with
+// ArriveBy too, with departure and arrival exchanged.
 type filter func(j, other *journey) bool
 
 var filters = []filter{
 	isDominated,
 	isSlowerThanWalking,
 	hasOvernightWait,
+	hasNeedlessWalk,
 	hasNeedlessTransfer,
 	isMuchSlower,
 	isUncompetitiveWalk,
@@ -42,6 +45,11 @@ func isSlowerThanWalking(j, other *journey) bool {
 
 func hasOvernightWait(j, other *journey) bool {
 	return j.longestWait > maxWait && other.longestWait <= maxWait
+}
+
+func hasNeedlessWalk(j, other *journey) bool {
+	return j.hasMarginalRide && !other.hasMarginalRide &&
+		other.startTime >= j.startTime && other.endTime <= j.endTime+minMarginalRideGain
 }
 
 func hasNeedlessTransfer(j, other *journey) bool {

@@ -9,6 +9,7 @@ type journey struct {
 	transferCount      int
 	usesShuttle        bool
 	longestWait        seconds
+	hasMarginalRide    bool
 	terminals          terminalPair
 	// rides is empty for a direct walk or shuttle ride.
 	rides []ride
@@ -51,16 +52,8 @@ func (r *request) completeJourney(terminals terminalPair, result outcome) *journ
 	}
 	departureTime, arrivalTime := r.direction.orientInterval(j.startTime, j.endTime)
 	j.longestWait = getLongestWait(j.rides, departureTime, arrivalTime)
+	j.hasMarginalRide = r.hasMarginalRide(j)
 	return j
-}
-
-// getLongestWait returns the longest time that a journey spends off its buses and trains.
-func getLongestWait(rides []ride, departureTime, arrivalTime seconds) seconds {
-	longest, waitStart := seconds(0), departureTime
-	for _, next := range rides {
-		longest, waitStart = max(longest, next.getDeparture()-waitStart), next.getArrival()
-	}
-	return max(longest, arrivalTime-waitStart)
 }
 
 // retraceOutcome runs s in the opposite direction from the end of an outcome of finished. No fewer

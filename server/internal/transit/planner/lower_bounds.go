@@ -40,16 +40,19 @@ func (n *network) listLeastDurations(source *terminal) []seconds {
 	for _, a := range source.accesses {
 		improve(a.node, a.duration)
 	}
-	for minute := 0; minute < len(buckets); minute++ {
-		for index := 0; index < len(buckets[minute]); index++ {
-			node := buckets[minute][index]
-			if int(durations[node]/timetable.Minute) < minute {
-				continue
-			}
-			for _, hop := range n.hops[node] {
-				if duration := durations[node] + hop.Duration; duration < durations[hop.To] {
-					improve(hop.To, duration)
-				}
+	for minute := 0; minute < len(buckets); {
+		if len(buckets[minute]) == 0 {
+			minute++
+			continue
+		}
+		node := buckets[minute][0]
+		buckets[minute] = buckets[minute][1:]
+		if isStale := int(durations[node]/timetable.Minute) < minute; isStale {
+			continue
+		}
+		for _, hop := range n.hops[node] {
+			if duration := durations[node] + hop.Duration; duration < durations[hop.To] {
+				improve(hop.To, duration)
 			}
 		}
 	}

@@ -80,7 +80,7 @@ func (r *reference) checkQuery(t *testing.T, query planner.Query) bool {
 		r.checkLegs(t, search, itinerary)
 		r.checkOptimality(t, search, itinerary)
 	}
-	if !query.ArriveBy && !isWalkable(query) {
+	if !query.ArriveBy && !isWalkable(query) && query.From.ChildStops != nil && query.To.ChildStops != nil {
 		r.checkNoDirectRideIsSkipped(t, search, itineraries)
 	}
 	return len(itineraries) > 0
@@ -129,7 +129,7 @@ func (r *reference) checkOptimality(t *testing.T, search bruteforce.Query, actua
 	}
 }
 
-// checkNoDirectRideIsSkipped relies on no filter removing a single ride that nothing overtakes.
+// checkNoDirectRideIsSkipped relies on no filter removing the fastest single ride between two stops.
 func (r *reference) checkNoDirectRideIsSkipped(t *testing.T, search bruteforce.Query, actual []planner.Itinerary) {
 	t.Helper()
 	for index := 1; index < len(actual)-1; index++ {

@@ -94,7 +94,9 @@ func (s *search) reset(input searchInput) {
 	s.searchInput, s.round, s.boardings = input, 0, s.boardings[:0]
 	copy(s.arrivalTimes, s.unreachableTimes)
 	copy(s.rounds[0].readyTimes, s.unreachableTimes)
+	s.arrivedNodes.clear()
 	s.readyNodes.clear()
+	s.queue.clear()
 	s.queue.reserve(len(s.network.patterns))
 	clear(s.continuedDays)
 }

@@ -61,3 +61,17 @@ func TestOvernightWaitIsKeptForEarliestArrival(t *testing.T) {
 
 	assertFirst(t, actual, "20:00 A -T2- B -T3- C 05-15 07:30", "05-15 09:00 A -T1- B -T4- C 05-15 10:30")
 }
+
+func TestShortRideBeforeLongWalkIsKeptOnlyForEarliestArrival(t *testing.T) {
+	f := newFixture(t, `
+		nearby: A 9:00, A+900 9:02
+		direct: A 9:20, A+2000 9:27`)
+
+	actual := f.planJourney(t, "A to A+1990 at 08:00")
+
+	assertFirst(t, actual,
+		"09:00 A -nearby- A+900 -walk- * 09:20",
+		"09:20 A -direct- A+2000 -walk- * 09:28",
+		"05-15 09:20 A -direct- A+2000 -walk- * 05-15 09:28",
+	)
+}

@@ -42,11 +42,6 @@ func (s *shuttleRules) findPickupTime(d direction, startTime seconds) seconds {
 	return pickupTime
 }
 
-// isShuttleUseful reports whether two points are too far apart for a short walk.
-func isShuttleUseful(from, to geo.Point) bool {
-	return geo.EstimateWalk(from, to).DistanceMeters > timetable.MaxStopWalkMeters
-}
-
 func (r *request) isInShuttleZone(endpoint Endpoint) bool {
 	return r.query.Shuttle != nil && r.query.Shuttle.Zone.Contains(endpoint.Position)
 }
@@ -71,7 +66,7 @@ func (r *request) newShuttleTerminal(endpoint Endpoint, rules *shuttleRules) *te
 	result := &terminal{shuttle: rules}
 	for node := range r.timetable.Nodes {
 		position := r.timetable.ChildStops[r.timetable.Nodes[node].ChildStop].Position
-		if r.query.Shuttle.Zone.Contains(position) && isShuttleUseful(endpoint.Position, position) {
+		if r.query.Shuttle.Zone.Contains(position) && isLongWalk(endpoint.Position, position) {
 			result.accesses = append(result.accesses, access{
 				node:     timetable.NodeIndex(node),
 				duration: roundUpToMinute(geo.EstimateDrive(endpoint.Position, position).Duration),

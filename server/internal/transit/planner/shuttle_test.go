@@ -1,9 +1,12 @@
 package planner_test
 
 import (
+	"slices"
 	"testing"
 
+	"kinme.app/server/internal/clock"
 	"kinme.app/server/internal/routing"
+	"kinme.app/server/internal/transit/planner"
 	"kinme.app/server/test/assert"
 	"kinme.app/server/test/texttimetable"
 )
@@ -142,4 +145,33 @@ func TestChangeToShuttleCountsAsTransfer(t *testing.T) {
 	actual := f.findItineraries(t, query)
 
 	assert.Equal(t, actual[0].TransferCount, 1)
+}
+
+func TestShuttleLegsOnRandomTimetablesCanBeBookedAndHideNoOtherJourney(t *testing.T) {
+	t.Parallel()
+	runScenario(t, scenario{hasRealtime: true}, func(r *reference, query planner.Query) bool {
+		query.Shuttle = newShuttle(t)
+		query.Shuttle.Zone, query.Shuttle.Closes = texttimetable.NewArea("A", "B"), 23*60
+
+		var withoutShuttle []planner.Itinerary
+		itineraries := r.findItineraries(t, query)
+		for _, itinerary := range itineraries {
+			index := slices.IndexFunc(itinerary.Legs, func(leg planner.Leg) bool { return leg.Mode == routing.ModeShuttle })
+			if index < 0 {
+				withoutShuttle = append(withoutShuttle, itinerary)
+			} else if !isBookable(itinerary.Legs[index], query.Shuttle) || !isInTimeOrder(itinerary) {
+				t.Errorf("%s has an impossible shuttle leg", r.formatItinerary(itinerary))
+			}
+		}
+
+		r.checkBestItinerary(t, query, r.newSearch(query), withoutShuttle)
+		return len(withoutShuttle) < len(itineraries)
+	})
+}
+
+func isBookable(leg planner.Leg, shuttle *routing.ShuttleAvailability) bool {
+	timeOfDay := clock.TimeOfDayOf(leg.Depart)
+	return shuttle.Zone.Contains(leg.From.Position) && shuttle.Zone.Contains(leg.To.Position) &&
+		timeOfDay >= shuttle.Opens && timeOfDay <= shuttle.Closes &&
+		!leg.Depart.Before(shuttle.EarliestPickup) && !leg.Depart.After(shuttle.LatestPickup)
 }
