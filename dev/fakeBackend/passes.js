@@ -1,3 +1,4 @@
+import { findUserItem, refundItem } from './refunds';
 import { createResponse } from './responses';
 
 export const passesResource = {
@@ -6,5 +7,8 @@ export const passesResource = {
   routes: {
     'GET /passes': ({ state, user }) =>
       createResponse({ items: state.passes.filter(({ userId }) => userId === user.id) }),
+
+    'POST /passes/{id}/refund': (context) =>
+      refundItem(context, 'pass', findUserItem(context.state.passes, context)),
   },
 };

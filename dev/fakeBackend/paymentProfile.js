@@ -12,8 +12,13 @@ export function saveCard(state, user, fields) {
 }
 
 export const paymentProfileResource = {
-  /** A vault session gains its `card` when the gateway's form is submitted. */
-  createState: () => ({ cardByUserId: {}, vaultSessions: [] }),
+  createState: () => ({
+    cardByUserId: {},
+    /** A vault session gains its `card` when the gateway's form confirms one. */
+    vaultSessions: [],
+    /** @type {'confirm' | 'reject' | 'loadError' | 'loadTimeout'} */
+    cardFormOutcome: 'confirm',
+  }),
 
   routes: {
     'GET /payment-profile': ({ state, user }) => {

@@ -1,1 +1,6 @@
-export const display = {};
+/** A browser has none of these settings. */
+export const display = {
+  setFullBrightness() {},
+  setKeepAwake() {},
+  setCaptureBlocked() {},
+};

@@ -11,3 +11,8 @@ export function recordTicketUse(api, ticketId, usedAt) {
     params: { path: { id: ticketId }, query: { usedAt } },
   });
 }
+
+/** @returns {Promise<Schemas['TicketRefund']>} */
+export function refundTicket(api, ticketId) {
+  return api.sendRequest('post', '/tickets/{id}/refund', { params: { path: { id: ticketId } } });
+}

@@ -13,6 +13,7 @@ import { getTokyoDate } from './tokyoTime';
  * @property {'upcoming' | 'active' | 'expired' | 'refunded' | 'used'} status
  * @property {string} id
  * @property {string} orderId
+ * @property {string} userId
  * @property {Schemas['LocalizedText']} name
  * @property {Schemas['CalendarDate']} firstDate
  * @property {Schemas['CalendarDate']} lastDate

@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+
+import { PeninsulaMap } from './PeninsulaMap';
+import { AppText } from '../../components/AppText';
+import { GradientFill } from '../../components/GradientFill';
+import { Icon } from '../../components/Icon';
+import { spacing } from '../../styles/spacing';
+import { getProductTheme } from '../../styles/ticketThemes';
+
+/** The coloured front of a pass, or of an attraction ticket when there is no `area`. */
+export function PassFace({ area, modes, overline, title, subtitle, children }) {
+  const { gradient, ink } = getProductTheme({ area });
+  return (
+    <View style={styles.face}>
+      <GradientFill gradient={gradient} direction="diagonal" />
+      {area ? (
+        <PeninsulaMap area={area} modes={modes} style={styles.map} />
+      ) : (
+        <Icon name="ticket" size={150} color={ink} style={styles.watermark} />
+      )}
+      <View style={styles.texts}>
+        <AppText variant="sectionLabel" color={ink}>
+          {overline}
+        </AppText>
+        <AppText variant="title" weight={800} color={ink}>
+          {title}
+        </AppText>
+        <AppText variant="caption" weight={600} color={ink}>
+          {subtitle}
+        </AppText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: {
+    minHeight: 176,
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: spacing.section,
+    padding: spacing.screen,
+    overflow: 'hidden',
+  },
+  map: { position: 'absolute', top: 0, right: '6%', bottom: spacing.medium, width: '30%' },
+  watermark: { position: 'absolute', right: -8, bottom: -18, opacity: 0.12 },
+  texts: { width: '78%', gap: spacing.tiny },
+});

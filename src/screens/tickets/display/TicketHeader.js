@@ -1,0 +1,92 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { GradientFill } from '../../../components/GradientFill';
+import { Icon } from '../../../components/Icon';
+import { Row } from '../../../components/Row';
+import { useLocale } from '../../../context/useLocale';
+import { colors } from '../../../styles/colors';
+import { radii, spacing } from '../../../styles/spacing';
+import { getStatusTheme, itemStatusAppearances } from '../../../styles/ticketThemes';
+import { formatDate } from '../../../utils/formatDate';
+import { joinParts } from '../../../utils/joinParts';
+import { getPassVariant } from '../../../utils/passVariants';
+import { useIsCompact } from '../useIsCompact';
+
+/** What staff check, in Japanese whatever the app's language: status, count, product and date. */
+export function TicketHeader({ item, travellerCount }) {
+  const { t, localize, getSignName } = useLocale();
+  const isCompact = useIsCompact();
+  const { gradient, ink } = getStatusTheme(item);
+  const { icon, color } = itemStatusAppearances[item.status];
+  const translateForStaff = (key, values) => t(key, { ...values, lng: 'ja' });
+  const statusKey = `itemStatuses.${item.status}`;
+  const scopeKey = item.modes
+    ? `passVariants.${getPassVariant(item.modes)}`
+    : 'ticketDisplay.admission';
+  const { key: dateKey, date } = getKeyDate(item);
+
+  return (
+    <View accessible style={[styles.header, isCompact && styles.compactHeader]}>
+      <GradientFill gradient={gradient} direction="diagonal" />
+      <Row isSpread style={!isCompact && styles.statusRow}>
+        <Row gap={6} style={styles.status}>
+          <Icon name={icon} color={color} />
+          <AppText
+            variant={item.status === 'active' ? 'heading' : 'label'}
+            weight={700}
+            color={color}
+            style={styles.statusText}
+          >
+            {`${translateForStaff(statusKey)} ${t(statusKey, { lng: 'en' })}`}
+          </AppText>
+        </Row>
+        <Row gap={spacing.tiny}>
+          <Icon name="people" size={22} color={ink} />
+          <AppText variant="title" weight={800} color={ink}>
+            {translateForStaff('ticketList.count.pass', { count: travellerCount })}
+          </AppText>
+        </Row>
+      </Row>
+      <AppText
+        variant={isCompact ? 'heading' : 'title'}
+        weight={800}
+        color={ink}
+        style={!isCompact && styles.name}
+      >
+        {localize(item.name)}
+      </AppText>
+      <AppText weight={600} color={ink}>
+        {joinParts(getSignName(item.name), translateForStaff(scopeKey))}
+      </AppText>
+      <AppText variant="title" weight={800} color={ink}>
+        {formatDate(date, 'short', 'ja')}
+        <AppText variant="bodyStrong" color={ink}>
+          {translateForStaff(dateKey, { weekday: formatDate(date, 'weekday', 'ja') })}
+        </AppText>
+      </AppText>
+    </View>
+  );
+}
+
+/** Returns the one date that staff need, and the translation key of the words after it. */
+function getKeyDate({ kind, status, firstDate, lastDate }) {
+  if (kind === 'ticket') return { key: 'ticketDisplay.dateSuffix.only', date: firstDate };
+  if (status === 'upcoming') return { key: 'ticketDisplay.dateSuffix.from', date: firstDate };
+  return { key: 'ticketDisplay.dateSuffix.until', date: lastDate };
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 2, paddingHorizontal: spacing.screen, paddingVertical: spacing.large },
+  compactHeader: { paddingHorizontal: spacing.large, paddingVertical: spacing.medium },
+  statusRow: { marginBottom: spacing.small },
+  status: {
+    flexShrink: 1,
+    minHeight: 36,
+    paddingHorizontal: spacing.medium,
+    borderRadius: radii.tile,
+    backgroundColor: colors.background,
+  },
+  statusText: { flexShrink: 1 },
+  name: { fontSize: 30, lineHeight: 36 },
+});
