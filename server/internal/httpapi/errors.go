@@ -80,9 +80,6 @@ func (s *server) writeDecodeError(writer http.ResponseWriter, request *http.Requ
 // convertDecodeError turns a failure of the generated request decoder into a refusal that names
 // the field.
 func convertDecodeError(request *http.Request, err error) error {
-	if sizeError, ok := errors.AsType[*http.MaxBytesError](err); ok {
-		return apperror.ErrRequestTooLarge.WithReason("body must be at most %d bytes", sizeError.Limit)
-	}
 	if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok {
 		field := cmp.Or(typeError.Field, "body")
 		return apperror.NewFieldError(field, "must be of type %s, got %.60s", typeError.Type.Name(), typeError.Value)
@@ -99,5 +96,8 @@ func convertDecodeError(request *http.Request, err error) error {
 	if headerError, ok := errors.AsType[*api.RequiredHeaderError](err); ok {
 		return apperror.NewFieldError(headerError.ParamName, "is required")
 	}
-	return apperror.ErrValidationFailed.WithReason("%.200s", err)
+	if repeatError, ok := errors.AsType[*api.TooManyValuesForParamError](err); ok {
+		return apperror.NewFieldError(repeatError.ParamName, "must have one value, got %d", repeatError.Count)
+	}
+	return apperror.NewFieldError("body", "is invalid: %.200s", err)
 }

@@ -5,7 +5,7 @@ import (
 	"crypto/sha256"
 	"fmt"
 	"net/http"
-	"time"
+	"strings"
 )
 
 // bufferedResponse holds a response's status and body back. Its headers are the real writer's.
@@ -25,14 +25,17 @@ func addETag(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
 		response := &bufferedResponse{ResponseWriter: writer, status: http.StatusOK}
 		next.ServeHTTP(response, request)
-		if response.status != http.StatusOK {
-			writer.WriteHeader(response.status)
-			_, _ = response.body.WriteTo(writer)
-			return
+		if response.status == http.StatusOK {
+			hash := sha256.Sum256(response.body.Bytes())
+			opaqueTag := fmt.Sprintf(`"%x"`, hash[:16])
+			writer.Header().Set("ETag", "W/"+opaqueTag)
+			writer.Header().Set("Cache-Control", "no-cache")
+			if strings.Contains(request.Header.Get("If-None-Match"), opaqueTag) {
+				writer.WriteHeader(http.StatusNotModified)
+				return
+			}
 		}
-		hash := sha256.Sum256(response.body.Bytes())
-		writer.Header().Set("ETag", fmt.Sprintf(`W/"%x"`, hash[:16]))
-		writer.Header().Set("Cache-Control", "no-cache")
-		http.ServeContent(writer, request, "", time.Time{}, bytes.NewReader(response.body.Bytes()))
+		writer.WriteHeader(response.status)
+		_, _ = response.body.WriteTo(writer) // A write fails only when the client is gone.
 	})
 }

@@ -46,7 +46,7 @@ func (r *router) HandleFunc(pattern string, operationHandler func(http.ResponseW
 	method, path, _ := strings.Cut(pattern, " ")
 	operation := r.document.Paths.Value(path).GetOperation(method)
 
-	var handler http.Handler = http.HandlerFunc(operationHandler)
+	handler := r.server.checkRequestSyntax(operation, http.HandlerFunc(operationHandler))
 	if operation.Responses.Status(http.StatusNotModified) != nil {
 		handler = addETag(handler)
 	}

@@ -47,7 +47,6 @@ type Dependencies struct {
 
 // server implements api.StrictServerInterface, with one file for each resource.
 type server struct {
-	api.StrictServerInterface
 	Dependencies
 }
 

@@ -12,6 +12,10 @@ import (
 	"github.com/prometheus/client_golang/prometheus/promauto"
 )
 
+// statusClientClosedRequest is nginx's status for a request that failed because its client left.
+// Recording it in place of 500 keeps abandoned searches out of the error rate.
+const statusClientClosedRequest = 499
+
 type requestIDKey struct{}
 
 // RecordRequests gives each request an id, and logs and measures it. It records the route pattern
@@ -32,11 +36,15 @@ func RecordRequests(logger *slog.Logger, registry prometheus.Registerer, next ht
 
 		result := httpsnoop.CaptureMetrics(next, writer, request)
 
-		durations.WithLabelValues(request.Pattern, strconv.Itoa(result.Code)).Observe(result.Duration.Seconds())
+		status := result.Code
+		if status >= http.StatusInternalServerError && request.Context().Err() != nil {
+			status = statusClientClosedRequest
+		}
+		durations.WithLabelValues(request.Pattern, strconv.Itoa(status)).Observe(result.Duration.Seconds())
 		logger.LogAttrs(request.Context(), slog.LevelInfo, "request",
 			slog.String("request_id", requestID),
 			slog.String("route", request.Pattern),
-			slog.Int("status", result.Code),
+			slog.Int("status", status),
 			slog.Int64("duration_ms", result.Duration.Milliseconds()))
 	})
 }
