@@ -7,12 +7,8 @@ import (
 	"strings"
 	"unicode/utf8"
 
-	"kinme.app/server/internal/geo"
 	"kinme.app/server/internal/routing"
 )
-
-// stationSuffixes are the words for "station", as splitWords returns them.
-var stationSuffixes = []string{"station", "駅", "えき"}
 
 // Index is an immutable search index. It is safe for concurrent use.
 type Index struct {
@@ -24,12 +20,7 @@ type Index struct {
 	// wordSuffixes holds each name from each of its words on, and syllableSuffixes from each syllable on.
 	wordSuffixes     suffixList
 	syllableSuffixes suffixList
-}
-
-// rankInput is the part of a place that ranking reads, apart from the rest for cache locality.
-type rankInput struct {
-	position geo.Point
-	kindRank uint8
+	categoryKeywords []categoryKeyword
 }
 
 // NewIndex indexes a copy of places.
@@ -44,10 +35,11 @@ func NewIndex(places []routing.Place) *Index {
 			spellings = append(spellings, index.addName(int32(placeIndex), words)...)
 		}
 		index.texts = append(index.texts, strings.Join(spellings, " "))
-		index.rankInputs = append(index.rankInputs, rankInput{place.Position, getKindRank(place.Kind)})
+		index.rankInputs = append(index.rankInputs, newRankInput(place))
 	}
 	index.wordSuffixes = sortSuffixes(index.wordSuffixes)
 	index.syllableSuffixes = sortSuffixes(index.syllableSuffixes)
+	index.categoryKeywords = index.listCategoryKeywords()
 	return index
 }
 
@@ -75,34 +67,9 @@ func (i *Index) addName(placeIndex int32, words []string) []string {
 func listNames(place routing.Place) [][]string {
 	var names [][]string
 	for _, name := range slices.Compact([]string{place.Name.En, place.Name.Ja, place.Reading}) {
-		words := splitWords(name)
-		if len(words) == 0 {
-			continue
+		if words := splitWords(name); len(words) > 0 {
+			names = append(names, listNameVariants(place, words)...)
 		}
-		names = append(names, words)
-		if place.Kind == routing.PlaceKindStation {
-			names = append(names, listStationNames(words)...)
-		}
-	}
-	return names
-}
-
-// listStationNames returns a station's name without a word for "station" and with each of them. The
-// suffix joins the last word, or else the query "s" would match every station.
-func listStationNames(words []string) [][]string {
-	leadingWords, lastWord := words[:len(words)-1], words[len(words)-1]
-	for _, stationSuffix := range stationSuffixes {
-		lastWord = strings.TrimSuffix(lastWord, stationSuffix)
-	}
-	if lastWord == "" {
-		if len(leadingWords) == 0 {
-			return nil
-		}
-		return listStationNames(leadingWords)
-	}
-	names := [][]string{append(slices.Clone(leadingWords), lastWord)}
-	for _, stationSuffix := range stationSuffixes {
-		names = append(names, append(slices.Clone(leadingWords), lastWord+stationSuffix))
 	}
 	return names
 }

@@ -5,53 +5,7 @@ import (
 	"slices"
 
 	"kinme.app/server/internal/geo"
-	"kinme.app/server/internal/routing"
 )
-
-// matchQuality orders the ways in which a query matches a name, best first.
-type matchQuality uint8
-
-const (
-	matchWholeName matchQuality = iota
-	matchWordStart
-	matchInsideWord
-	matchWholeNameTypo
-	matchUnorderedWords
-	matchWordStartTypo
-)
-
-func getKindRank(kind routing.PlaceKind) uint8 {
-	switch kind {
-	case routing.PlaceKindStation:
-		return 0
-	case routing.PlaceKindPOI:
-		return 1
-	}
-	return 2
-}
-
-// candidate is a matching place. Its fields are in order of significance for the rank.
-type candidate struct {
-	quality         matchQuality
-	kindRank        uint8
-	squaredDistance float32
-	isNameStart     bool
-	place           int32
-}
-
-func (c *candidate) isBetterThan(other *candidate) bool {
-	switch {
-	case c.quality != other.quality:
-		return c.quality < other.quality
-	case c.kindRank != other.kindRank:
-		return c.kindRank < other.kindRank
-	case c.squaredDistance != other.squaredDistance:
-		return c.squaredDistance < other.squaredDistance
-	case c.isNameStart != other.isNameStart:
-		return c.isNameStart
-	}
-	return c.place < other.place
-}
 
 // ranking keeps the best MaxResultCount distinct places of one search, best first.
 type ranking struct {
@@ -90,13 +44,19 @@ func (r *ranking) addSuffixes(suffixes suffixList, matchLength int, wholeNameQua
 	}
 }
 
+// getDistanceDegrees is the same for every position when the query has no origin.
+func (r *ranking) getDistanceDegrees(position geo.Point) float64 {
+	if r.origin == nil {
+		return 1
+	}
+	north, east := position.Lat-r.origin.Lat, (position.Lng-r.origin.Lng)*r.longitudeScale
+	return math.Sqrt(north*north + east*east)
+}
+
 func (r *ranking) addMatch(match suffix, quality matchQuality) {
 	input := &r.rankInputs[match.place]
 	added := candidate{quality: quality, kindRank: input.kindRank, isNameStart: match.isWholeName, place: match.place}
-	if r.origin != nil {
-		north, east := input.position.Lat-r.origin.Lat, (input.position.Lng-r.origin.Lng)*r.longitudeScale
-		added.squaredDistance = float32(north*north + east*east)
-	}
+	added.weightedDistance = float32(r.getDistanceDegrees(input.position) * input.distanceWeight)
 	if r.isFull() && !added.isBetterThan(&r.candidates[MaxResultCount-1]) {
 		return
 	}

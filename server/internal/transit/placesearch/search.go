@@ -19,15 +19,14 @@ func (i *Index) SearchPlaces(query routing.PlaceQuery) []routing.Place {
 	if len(words) == 0 {
 		return nil
 	}
-	// Guidebooks write "JR Atami Station", where feeds leave the railway company out.
-	if len(words) > 1 && words[0] == "jr" {
+	// Guidebooks write "JR Atami Station" and "the Jogasaki Coast", where names have neither word.
+	if len(words) > 1 && (words[0] == "jr" || words[0] == "the") {
 		words = words[1:]
 	}
 	results := newRanking(i.rankInputs, query.Position)
 	spellings := listSpellings(words)
-	for _, spelling := range spellings {
-		results.addSuffixes(i.wordSuffixes.selectPrefix(0, spelling), len(spelling), matchWholeName, matchWordStart)
-	}
+	i.addWordMatches(&results, spellings)
+	i.addCategoryMatches(&results, spellings[0])
 	if phonetic := spellings[len(spellings)-1]; len(phonetic) >= minSyllableQueryLength && !results.isFull() {
 		results.addSuffixes(i.syllableSuffixes.selectPrefix(0, phonetic), len(phonetic), matchInsideWord, matchInsideWord)
 	}
@@ -42,6 +41,13 @@ func (i *Index) SearchPlaces(query routing.PlaceQuery) []routing.Place {
 		places[index] = i.places[result.place]
 	}
 	return places
+}
+
+// addWordMatches adds the places with a word that starts with one of spellings.
+func (i *Index) addWordMatches(results *ranking, spellings []string) {
+	for _, spelling := range spellings {
+		results.addSuffixes(i.wordSuffixes.selectPrefix(0, spelling), len(spelling), matchWholeName, matchWordStart)
+	}
 }
 
 // addUnorderedMatches adds the places whose names hold all of words, in any order.

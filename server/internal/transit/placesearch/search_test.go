@@ -115,12 +115,6 @@ func TestSearchMatchesNothing(t *testing.T) {
 	}
 }
 
-func TestSearchRanksStationsThenPOIsThenBusStops(t *testing.T) {
-	actual := searchIDs(izuIndex, routing.PlaceQuery{Text: "atam"})
-
-	assert.Equal(t, actual, []string{"atami", "atami-castle", "atami-bus"})
-}
-
 func TestSearchRanksStationFirstByLaterWord(t *testing.T) {
 	assertFirstResult(t, "shimoda", "shimoda", "下田", "Shimoda station", "下田駅")
 }
