@@ -23,11 +23,14 @@ func runMigrate(ctx context.Context, call invocation) error {
 	return nil
 }
 
-// connectDatabase serves the commands that need DATABASE_URL and no other setting.
 func connectDatabase(ctx context.Context, call invocation) (*pgxpool.Pool, error) {
 	databaseURL := call.environment["DATABASE_URL"]
 	if databaseURL == "" {
 		return nil, errors.New("DATABASE_URL is required")
 	}
-	return postgres.Connect(ctx, databaseURL)
+	pool, err := postgres.Connect(ctx, databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("DATABASE_URL: %w", err)
+	}
+	return pool, nil
 }

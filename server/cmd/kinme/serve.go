@@ -8,22 +8,24 @@ import (
 
 	"kinme.app/server/internal/app"
 	"kinme.app/server/internal/clock"
-	"kinme.app/server/internal/config"
 	"kinme.app/server/internal/postgres"
 	"kinme.app/server/internal/transit"
 )
 
 func runServe(ctx context.Context, call invocation) error {
-	settings, err := config.Load(call.environment)
+	settings, err := loadSettings(call.environment)
 	if err != nil {
 		return err
 	}
 	logger := slog.New(slog.NewJSONHandler(call.output, nil))
-	pool, err := postgres.Connect(ctx, settings.DatabaseURL)
+	pool, err := connectDatabase(ctx, call)
 	if err != nil {
 		return err
 	}
 	defer pool.Close()
+	if err := postgres.CheckSchema(ctx, pool); err != nil {
+		return err
+	}
 	provider, err := transit.NewProvider(transit.Options{
 		Directory: settings.GTFSDirectory, Clock: clock.System{}, Logger: logger,
 	})

@@ -26,8 +26,10 @@ const (
 )
 
 // Serve runs the handler on listener, the metrics listener and the jobs until ctx is cancelled.
-// It then lets the requests and jobs in progress finish.
+// It then ends the event streams, cancels the jobs, and waits for the requests in progress.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
+	a.registerPoolMetrics()
+	a.metrics.MustRegister(feedCollector{provider: a.Routing})
 	group, ctx := errgroup.WithContext(ctx)
 	if a.Config.MetricsAddress != "" {
 		metricsListener, err := new(net.ListenConfig).Listen(ctx, "tcp", a.Config.MetricsAddress)
@@ -41,7 +43,7 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	context.AfterFunc(ctx, func() { close(a.shutdownSignal) })
 	group.Go(func() error { return a.serveHTTP(ctx, listener, a.Handler) })
 	group.Go(func() error {
-		jobs.RunAll(ctx, a.Logger, a.Jobs)
+		jobs.RunAll(ctx, a.Logger, a.metrics, a.Jobs)
 		return nil
 	})
 	return group.Wait()
