@@ -27,7 +27,8 @@ func (p *Provider) ListDepartures(stopID string, from time.Time) (routing.Depart
 		list.Departures[index] = s.newDeparture(departure)
 	}
 	if len(departures) > 0 {
-		if lastTime, found := s.timetable.FindLastDepartureTime(stop, departures[0].Run.ServiceDate, s.realtime.Overlay); found {
+		serviceDate := departures[0].Run.ServiceDate
+		if lastTime, found := s.timetable.FindLastDepartureTime(stop, serviceDate, s.realtime.Overlay); found {
 			list.LastDepartureTime = &lastTime
 		}
 	}

@@ -72,10 +72,15 @@ func (s *snapshot) resolveLocation(source routing.Location) (location, error) {
 			routing.LegEndpoint{StopID: stop.ID, Name: stop.Name, Position: stop.Position},
 		}, nil
 	}
-	index := slices.IndexFunc(s.places.pois, func(poi routing.Place) bool { return strings.EqualFold(poi.ID, source.PlaceID) })
+	index := slices.IndexFunc(s.places.pois, func(poi routing.Place) bool {
+		return strings.EqualFold(poi.ID, source.PlaceID)
+	})
 	if index < 0 {
 		return location{}, apperror.ErrNotFound.WithReason("place %q does not exist", source.PlaceID)
 	}
 	poi := s.places.pois[index]
-	return location{planner.Endpoint{Position: poi.Position}, routing.LegEndpoint{Name: poi.Name, Position: poi.Position}}, nil
+	return location{
+		planner.Endpoint{Position: poi.Position},
+		routing.LegEndpoint{Name: poi.Name, Position: poi.Position},
+	}, nil
 }

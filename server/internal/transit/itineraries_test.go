@@ -81,7 +81,8 @@ func TestItineraryChangesBetweenFeeds(t *testing.T) {
 
 	legs := findFirstItinerary(t, loadProvider(t, directory), "south:A", "north:C").Legs
 
-	assert.Equal(t, []string{legs[0].Trip.ID, string(legs[1].Mode), legs[2].Trip.ID}, []string{"south:T1", "walk", "north:T1"})
+	actual := []string{legs[0].Trip.ID, string(legs[1].Mode), legs[2].Trip.ID}
+	assert.Equal(t, actual, []string{"south:T1", "walk", "north:T1"})
 }
 
 func TestTransferRulesOfLaterFeedApply(t *testing.T) {

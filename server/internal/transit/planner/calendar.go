@@ -57,6 +57,9 @@ func getDay(time seconds) int32 {
 	return int32(time / timetable.Day)
 }
 
+// roundUpToDay returns the first day that starts at time or later.
+func roundUpToDay(time seconds) int32 { return -getDay(-time) }
+
 // listCalendarDays returns, for each calendar, its days from firstDay to lastDay, counted from date.
 func (p *Planner) listCalendarDays(date clock.Date, firstDay, lastDay int32) []daySet {
 	days := make([]daySet, len(p.calendars))

@@ -17,7 +17,7 @@ type network struct {
 	// visits and transfers are indexed by timetable.NodeIndex.
 	visits    [][]visit
 	transfers [][]timetable.Transfer
-	// hops holds, for each node, its transfers and the shortest rides to each next stop.
+	// hops holds, for each node, its transfers and its shortest ride to each next stop.
 	hops [][]timetable.Transfer
 	// continuations lists the trips that a passenger can stay on board for after a trip.
 	continuations map[timetable.TripIndex][]continuation

@@ -59,16 +59,12 @@ func (p *Planner) addUpdatedRun(added timetable.Run, update timetable.RunUpdate)
 	expected := patternTrip{
 		trip:     added.Trip,
 		calendar: p.addCalendar(calendar{service: trip.Service, onlyDate: added.ServiceDate}),
-		times:    make([]timetable.StopTime, len(trip.Times)),
+		times:    listExpectedTimes(trip.Times, update),
 	}
 	stops := slices.Clone(p.timetable.Patterns[trip.Pattern].Stops)
 	for position := range stops {
-		expected.times[position] = update.GetStop(position).ApplyTo(trip.Times[position])
 		if !update.ServesStop(position) {
 			stops[position].CanBoard, stops[position].CanAlight = false, false
-			// The lower bounds need times that never decrease, also at a skipped stop.
-			previousTime := expected.times[max(position-1, 0)].Departure
-			expected.times[position] = timetable.StopTime{Arrival: previousTime, Departure: previousTime}
 		}
 	}
 	for _, n := range []*network{p.forward, p.backward} {
@@ -76,4 +72,21 @@ func (p *Planner) addUpdatedRun(added timetable.Run, update timetable.RunUpdate)
 		servesFirstStop, servesLastStop := orientPair(n.direction, update.ServesStop(0), update.ServesStop(len(stops)-1))
 		n.addPattern(updated, servesFirstStop, servesLastStop)
 	}
+}
+
+// listExpectedTimes gives a skipped stop the time of its neighbour, so that the times never decrease.
+func listExpectedTimes(scheduled []timetable.StopTime, update timetable.RunUpdate) []timetable.StopTime {
+	isServed := func(stop timetable.StopUpdate) bool { return stop.State != timetable.StopSkipped }
+	firstServed := max(slices.IndexFunc(update.Stops, isServed), 0)
+	previousTime := update.GetStop(firstServed).ApplyTo(scheduled[firstServed]).Arrival
+
+	times := make([]timetable.StopTime, len(scheduled))
+	for position := range times {
+		times[position] = timetable.StopTime{Arrival: previousTime, Departure: previousTime}
+		if update.ServesStop(position) {
+			times[position] = update.GetStop(position).ApplyTo(scheduled[position])
+		}
+		previousTime = times[position].Departure
+	}
+	return times
 }

@@ -34,7 +34,7 @@ func (r runTimes) getDeparture(position int32) seconds {
 // findAdjacentRuns returns the last run that leaves position before time, and the first that does not.
 func (a *activeDays) findAdjacentRuns(p *pattern, days daySet, position int32, time seconds) (missed, caught run) {
 	getDeparture := func(row int) seconds { return p.getTimes(run{row: int32(row)}).getDeparture(position) }
-	day := getDay(time - getDeparture(len(p.rows)-1) + timetable.Day - 1)
+	day := roundUpToDay(time - getDeparture(len(p.rows)-1))
 	row := sort.Search(len(p.rows), func(row int) bool { return getDayStart(day)+getDeparture(row) >= time })
 	return a.findRunBefore(p, days, day, row), a.findRunFrom(p, days, day, row)
 }

@@ -49,7 +49,8 @@ func (s *search) scanPatterns() {
 }
 
 // scanPattern moves along a pattern on the earliest run that can be boarded so far. It looks for
-// another run only where the passenger is in time for the one before the current run.
+// another run only where the passenger is in time for the one before the current run. current is
+// noBoarding, or the boarding of a passenger who stayed on board.
 func (s *search) scanPattern(index patternIndex, firstPosition int32, current boardingIndex, c *coverage) {
 	p := &s.network.patterns[index]
 	readyTimes, arrivalTimes := s.rounds[s.round-1].readyTimes, s.arrivalTimes
@@ -60,10 +61,13 @@ func (s *search) scanPattern(index patternIndex, firstPosition int32, current bo
 
 	for position := firstPosition; int(position) < len(p.stops); position++ {
 		stop := p.stops[position]
-		if time := onBoard.getArrival(position); time < arrivalTimes[stop.Node] && stop.CanAlight && c.includesNode[stop.Node] {
+		if !c.includesNode[stop.Node] {
+			continue
+		}
+		if time := onBoard.getArrival(position); time < arrivalTimes[stop.Node] && stop.CanAlight {
 			s.improveArrivalTime(stop.Node, time, alighting{boarding: current, position: position})
 		}
-		if time := readyTimes[stop.Node]; time <= previous.getDeparture(position) && stop.CanBoard && c.includesNode[stop.Node] {
+		if time := readyTimes[stop.Node]; time <= previous.getDeparture(position) && stop.CanBoard {
 			missed, caught := s.days.findAdjacentRuns(p, s.days.byPattern[index], position, time)
 			onBoard, previous = p.getTimes(caught), p.getTimes(missed)
 			if caught != afterAllRuns {

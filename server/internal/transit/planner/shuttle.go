@@ -4,11 +4,12 @@ import (
 	"time"
 
 	"kinme.app/server/internal/geo"
+	"kinme.app/server/internal/shuttle/dispatch"
 	"kinme.app/server/internal/transit/timetable"
 )
 
-// pickupWindow is how long after its booked time a shuttle may come. A connection allows for it.
-const pickupWindow = 10 * timetable.Minute
+// maxShuttleDelay is how much later than a direct ride at the booked time a shuttle may arrive.
+const maxShuttleDelay = seconds((dispatch.WindowDuration + dispatch.MaxSharingDelay) / time.Second)
 
 // shuttleRules is a routing.ShuttleAvailability with its times counted from the query's date.
 type shuttleRules struct {
@@ -35,7 +36,7 @@ func (s *shuttleRules) findPickupTime(d direction, startTime seconds) seconds {
 	first, last := d.orientInterval(s.earliestPickup, s.latestPickup)
 	opens, closes := d.orientInterval(s.opens, s.closes)
 	pickupTime := max(startTime, first)
-	closingDay := getDay(pickupTime - closes + timetable.Day - 1)
+	closingDay := roundUpToDay(pickupTime - closes)
 	if pickupTime = max(pickupTime, getDayStart(closingDay)+opens); pickupTime > last {
 		return unreachable
 	}
@@ -55,7 +56,8 @@ func (r *request) listTerminalPairs() []terminalPair {
 	case isFromZone == isToZone:
 		return []terminalPair{walking}
 	case isFromZone:
-		withShuttle.origin = r.newShuttleTerminal(r.query.From, r.newShuttleRules(0, pickupWindow+timetable.ChangeDuration))
+		rules := r.newShuttleRules(0, maxShuttleDelay+timetable.ChangeDuration)
+		withShuttle.origin = r.newShuttleTerminal(r.query.From, rules)
 	default:
 		withShuttle.destination = r.newShuttleTerminal(r.query.To, r.newShuttleRules(timetable.ChangeDuration, 0))
 	}

@@ -23,12 +23,17 @@ func newShuttle(t *testing.T) *routing.ShuttleAvailability {
 	}
 }
 
+func (f *fixture) planJourneyWithShuttle(t *testing.T, text string) []string {
+	t.Helper()
+	query := f.parseQuery(t, text)
+	query.Shuttle = newShuttle(t)
+	return f.planQuery(t, query)
+}
+
 func TestShuttleIsLastLeg(t *testing.T) {
 	f := newFixture(t, "T1: A 10:00, B 10:30")
-	query := f.parseQuery(t, "A to B+2000 at 08:00")
-	query.Shuttle = newShuttle(t)
 
-	actual := f.planQuery(t, query)
+	actual := f.planJourneyWithShuttle(t, "A to B+2000 at 08:00")
 
 	assertFirst(t, actual, "10:00 A -T1- B -shuttle- * 10:42")
 }
@@ -37,50 +42,40 @@ func TestShuttleIsLastLegWithArriveBy(t *testing.T) {
 	f := newFixture(t, `
 		T1: A 10:00, B 10:30
 		T2: A 17:00, B 17:30`)
-	query := f.parseQuery(t, "A to B+2000 by 20:00")
-	query.Shuttle = newShuttle(t)
 
-	actual := f.planQuery(t, query)
+	actual := f.planJourneyWithShuttle(t, "A to B+2000 by 20:00")
 
 	assert.Equal(t, actual, []string{"10:00 A -T1- B -shuttle- * 10:42"})
 }
 
-func TestShuttleAsFirstLegAllowsForPickupWindow(t *testing.T) {
+func TestShuttleAsFirstLegAllowsForPickupWindowAndSharing(t *testing.T) {
 	f := newFixture(t, "T1: B 10:00, A 10:30")
-	query := f.parseQuery(t, "B+2000 to A at 08:00")
-	query.Shuttle = newShuttle(t)
 
-	actual := f.planQuery(t, query)
+	actual := f.planJourneyWithShuttle(t, "B+2000 to A at 08:00")
 
-	assertFirst(t, actual, "09:38 * -shuttle- B -T1- A 10:30")
+	assertFirst(t, actual, "09:28 * -shuttle- B -T1- A 10:30")
 }
 
 func TestShuttleAsFirstLegLeavesByClosingTime(t *testing.T) {
 	f := newFixture(t, "T1: B 17:40, A 18:10")
-	query := f.parseQuery(t, "B+2000 to A at 08:00")
-	query.Shuttle = newShuttle(t)
 
-	actual := f.planQuery(t, query)
+	actual := f.planJourneyWithShuttle(t, "B+2000 to A at 08:00")
 
 	assertFirst(t, actual, "17:00 * -shuttle- B -T1- A 18:10")
 }
 
 func TestShuttleIsOnlyLeg(t *testing.T) {
 	f := newFixture(t, "T1: A 10:00, B 10:30")
-	query := f.parseQuery(t, "B to B+2000 at 12:00")
-	query.Shuttle = newShuttle(t)
 
-	actual := f.planQuery(t, query)
+	actual := f.planJourneyWithShuttle(t, "B to B+2000 at 12:00")
 
 	assert.Equal(t, actual, []string{"12:00 * -shuttle- * 12:10"})
 }
 
 func TestShuttleAfterClosingTimeWaitsForNextDay(t *testing.T) {
 	f := newFixture(t, "T1: A 10:00, B 10:30")
-	query := f.parseQuery(t, "B to B+2000 at 17:01")
-	query.Shuttle = newShuttle(t)
 
-	actual := f.planQuery(t, query)
+	actual := f.planJourneyWithShuttle(t, "B to B+2000 at 17:01")
 
 	assert.Equal(t, actual, []string{"05-15 09:00 * -shuttle- * 05-15 09:10"})
 }
@@ -98,30 +93,24 @@ func TestShuttleIsNotOfferedBeforeEarliestPickup(t *testing.T) {
 
 func TestShuttleIsNotOfferedAfterLatestPickup(t *testing.T) {
 	f := newFixture(t, "T1: A 10:00, B 10:30")
-	query := f.parseQuery(t, "A to B+2000 at 05-21 08:00")
-	query.Shuttle = newShuttle(t)
 
-	actual := f.planQuery(t, query)
+	actual := f.planJourneyWithShuttle(t, "A to B+2000 at 05-21 08:00")
 
 	assert.Equal(t, actual, nil)
 }
 
 func TestShuttleIsNotOfferedOutsideZone(t *testing.T) {
 	f := newFixture(t, "T1: B 10:00, A 10:30")
-	query := f.parseQuery(t, "B to A+2000 at 08:00")
-	query.Shuttle = newShuttle(t)
 
-	actual := f.planQuery(t, query)
+	actual := f.planJourneyWithShuttle(t, "B to A+2000 at 08:00")
 
 	assert.Equal(t, actual, nil)
 }
 
 func TestShuttleIsNotOfferedForShortWalk(t *testing.T) {
 	f := newFixture(t, "T1: A 10:00, B 10:30")
-	query := f.parseQuery(t, "B to B+250 at 12:00")
-	query.Shuttle = newShuttle(t)
 
-	actual := f.planQuery(t, query)
+	actual := f.planJourneyWithShuttle(t, "B to B+250 at 12:00")
 
 	assert.Equal(t, actual, []string{"12:00 * -walk- * 12:05"})
 }
@@ -129,10 +118,8 @@ func TestShuttleIsNotOfferedForShortWalk(t *testing.T) {
 func TestItineraryWithoutShuttleIsOfferedHoweverLate(t *testing.T) {
 	f := newFixture(t, hourlyText+`
 		T2: B 17:30, B+2000 17:40`)
-	query := f.parseQuery(t, "A to B+2000 at 09:00")
-	query.Shuttle = newShuttle(t)
 
-	actual := f.planQuery(t, query)
+	actual := f.planJourneyWithShuttle(t, "A to B+2000 at 09:00")
 
 	assert.Equal(t, actual[4:], []string{"13:20 A -T1- B -shuttle- * 14:02", "16:20 A -T1- B -T2- B+2000 17:40"})
 }

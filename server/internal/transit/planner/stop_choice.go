@@ -55,7 +55,8 @@ func (r *request) chooseTransferStops(before, after *ride) {
 				from := int32(position)
 				gap := after.pattern.getTimes(after.run).getDeparture(from) - arrivalTime
 				cost := transferWeight*transfer.Duration - gap
-				if gap >= transfer.Duration && cost < leastCost && isRideCovered(r.coverages, after.pattern, from, after.to) {
+				if gap >= transfer.Duration && cost < leastCost &&
+					isRideCovered(r.coverages, after.pattern, from, after.to) {
 					leastCost, before.to, after.from = cost, to, from
 				}
 			}

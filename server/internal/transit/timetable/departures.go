@@ -101,7 +101,8 @@ func (c *departureCollector) insert(departure Departure) {
 func (c *departureCollector) isLastOfDay(departure Departure) bool {
 	t, current, serviceDate := c.timetable, c.scheduled[departure.index], departure.Run.ServiceDate
 	for _, later := range c.scheduled[departure.index+1:] {
-		if later.heading.matches(current.heading) && later.trip != current.trip && t.isServed(later, serviceDate, c.overlay) {
+		if later.heading.matches(current.heading) && later.trip != current.trip &&
+			t.isServed(later, serviceDate, c.overlay) {
 			return false
 		}
 	}

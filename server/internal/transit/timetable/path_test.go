@@ -25,8 +25,8 @@ func newShapedVariant(t *testing.T, stopTimes, shapeStopIDs string) *timetable.V
 	t.Helper()
 	lines := []string{"T1 shape_id=S: " + stopTimes}
 	for index, point := range listPositions(shapeStopIDs) {
-		lines = append(lines,
-			fmt.Sprintf("shapes shape_id=S shape_pt_sequence=%d shape_pt_lat=%v shape_pt_lon=%v", index, point.Lat, point.Lng))
+		const format = "shapes shape_id=S shape_pt_sequence=%d shape_pt_lat=%v shape_pt_lon=%v"
+		lines = append(lines, fmt.Sprintf(format, index, point.Lat, point.Lng))
 	}
 	return texttimetable.New(t, strings.Join(lines, "\n")).GetVariant(0)
 }
