@@ -48,6 +48,7 @@ func (f issuerFixture) redeemCode(email, code string) error {
 }
 
 func TestCodeIsNotValidForAnotherPurpose(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	code, err := newIssuer(t, server, "first").issueCode(email, nil)
 	assert.NoError(t, err)
@@ -58,6 +59,7 @@ func TestCodeIsNotValidForAnotherPurpose(t *testing.T) {
 }
 
 func TestFailedDeliveryDoesNotStartResendDelay(t *testing.T) {
+	t.Parallel()
 	issuer := newIssuer(t, apitest.NewServer(t), "test")
 	_, err := issuer.issueCode(email, errDelivery)
 	assert.ErrorIs(t, err, account.ErrMailUnavailable)
@@ -68,6 +70,7 @@ func TestFailedDeliveryDoesNotStartResendDelay(t *testing.T) {
 }
 
 func TestFailedDeliveryKeepsPreviousCode(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	issuer := newIssuer(t, server, "test")
 	previousCode, err := issuer.issueCode(email, nil)
@@ -81,6 +84,7 @@ func TestFailedDeliveryKeepsPreviousCode(t *testing.T) {
 }
 
 func TestClientAddressGets1000CodesAnHour(t *testing.T) {
+	t.Parallel()
 	issuer := newIssuer(t, apitest.NewServer(t), "test")
 	for index := range 1000 {
 		_, err := issuer.issueCode(fmt.Sprintf("guest%d@example.com", index), nil)
@@ -93,6 +97,7 @@ func TestClientAddressGets1000CodesAnHour(t *testing.T) {
 }
 
 func TestClientAddressGets200FailedAttemptsAnHour(t *testing.T) {
+	t.Parallel()
 	issuer := newIssuer(t, apitest.NewServer(t), "test")
 	for index := range 40 {
 		guestEmail := fmt.Sprintf("guest%d@example.com", index)

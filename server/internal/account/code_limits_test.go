@@ -16,6 +16,7 @@ func getRetryTime(t *testing.T, response apitest.Response) time.Time {
 }
 
 func TestResendIsRefusedFor60Seconds(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	requestCode(t, server)
 	server.Clock.Advance(59 * time.Second)
@@ -26,6 +27,7 @@ func TestResendIsRefusedFor60Seconds(t *testing.T) {
 }
 
 func TestEleventhCodeIsRefusedUntilFirstIsOneDayOld(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	expectedRetryAt := server.Clock.Now().Add(24 * time.Hour)
 	for range 10 {
@@ -39,6 +41,7 @@ func TestEleventhCodeIsRefusedUntilFirstIsOneDayOld(t *testing.T) {
 }
 
 func TestCorrectCodeIsRefusedAfter20FailedAttemptsInOneDay(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	for range 4 {
 		failAttempts(t, server, requestCode(t, server), 5)
@@ -51,6 +54,7 @@ func TestCorrectCodeIsRefusedAfter20FailedAttemptsInOneDay(t *testing.T) {
 }
 
 func TestResendLimitHoldsAcrossReplicas(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	replicas := []*apitest.Server{server, server.NewReplica(t)}
 
@@ -60,6 +64,7 @@ func TestResendLimitHoldsAcrossReplicas(t *testing.T) {
 }
 
 func TestFailedAttemptLimitHoldsAcrossReplicas(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	replicas := []*apitest.Server{server, server.NewReplica(t)}
 	for range 6 {

@@ -45,6 +45,7 @@ func newFixtureWithHistory(t *testing.T) *apitest.SalesFixture {
 }
 
 func TestDeletionLeavesNoEmailNameOrUserIDInAnyTable(t *testing.T) {
+	t.Parallel()
 	fixture := newFixtureWithHistory(t)
 	assert.Equal(t, fixture.FindTablesContaining(t, displayName),
 		[]string{"feedback", "invoices", "issued_items", "orders", "users"})
@@ -57,6 +58,7 @@ func TestDeletionLeavesNoEmailNameOrUserIDInAnyTable(t *testing.T) {
 }
 
 func TestDeletionKeepsInvoiceTotals(t *testing.T) {
+	t.Parallel()
 	fixture := newFixtureWithHistory(t)
 	saleDate := clock.NewDate(2027, time.May, 1)
 
@@ -70,6 +72,7 @@ func TestDeletionKeepsInvoiceTotals(t *testing.T) {
 }
 
 func TestDeletionRevokesToken(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 
 	deleteAccount(t, fixture.Buyer)
@@ -78,6 +81,7 @@ func TestDeletionRevokesToken(t *testing.T) {
 }
 
 func TestDeletionDeletesVault(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 
 	deleteAccount(t, fixture.Buyer)
@@ -87,6 +91,7 @@ func TestDeletionDeletesVault(t *testing.T) {
 }
 
 func TestDeletionIsRefusedDuringLastSecondOfActivePass(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	fixture.BuyPasses(t, "2027-05-01", 1)
 	fixture.Clock.Set(t, "2027-05-02T23:59:59.500+09:00")
@@ -97,6 +102,7 @@ func TestDeletionIsRefusedDuringLastSecondOfActivePass(t *testing.T) {
 }
 
 func TestRefusedDeletionNamesExpiryOfLastPass(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	fixture.BuyPasses(t, "2027-05-10", 1)
 	fixture.BuyPasses(t, "2027-05-01", 1)
@@ -107,6 +113,7 @@ func TestRefusedDeletionNamesExpiryOfLastPass(t *testing.T) {
 }
 
 func TestDeletionIsRefusedWhilePaymentIsPending(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	fixture.Gateway.SetReplyHook(fakepayment.DropReply)
 	fixture.Buyer.SendOrder(t, "key", apitest.NewTicketRequest(t, fixture.POI, "2027-05-01"))
@@ -117,6 +124,7 @@ func TestDeletionIsRefusedWhilePaymentIsPending(t *testing.T) {
 }
 
 func TestDeletionIsRefusedWhileRefundIsPending(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	pass := fixture.BuyPasses(t, "2027-05-10", 1).Passes[0]
 	fixture.Gateway.SetAvailable(false)
@@ -128,6 +136,7 @@ func TestDeletionIsRefusedWhileRefundIsPending(t *testing.T) {
 }
 
 func TestDeletionSucceedsAfterUpcomingPassIsRefunded(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	fixture.RefundPass(t, fixture.BuyPasses(t, "2027-05-10", 1).Passes[0].ID)
 
@@ -137,6 +146,7 @@ func TestDeletionSucceedsAfterUpcomingPassIsRefunded(t *testing.T) {
 }
 
 func TestDeletionRacingPurchaseIsRefusedOrChargesNothing(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	request := apitest.NewPassRequest(t, fixture.Product, "2027-05-01", 1)
 	type outcome struct{ orderStatus, deletionStatus, chargeCount int }

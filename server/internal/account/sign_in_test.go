@@ -38,6 +38,7 @@ func failAttempts(t *testing.T, server *apitest.Server, code string, attemptCoun
 }
 
 func TestSignInFindsExistingUserDespiteCaseSpacesAndWidth(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	expected := server.SignIn(t, email).User
 	server.Clock.Advance(time.Minute)
@@ -49,6 +50,7 @@ func TestSignInFindsExistingUserDespiteCaseSpacesAndWidth(t *testing.T) {
 }
 
 func TestParseEmailRefusesInvalidAddress(t *testing.T) {
+	t.Parallel()
 	for _, text := range []string{
 		"", "aiko", "aiko@", "Aiko <aiko@example.com>", "a@example.com,b@example.com",
 		"aiko@example.com\r\nBcc: ken@example.com", "\"a\x00\"@example.com", strings.Repeat("a", 250) + "@example.com",
@@ -60,6 +62,7 @@ func TestParseEmailRefusesInvalidAddress(t *testing.T) {
 }
 
 func TestCodeIsAcceptedInFullWidthWithSpace(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	code := requestCode(t, server)
 
@@ -69,6 +72,7 @@ func TestCodeIsAcceptedInFullWidthWithSpace(t *testing.T) {
 }
 
 func TestCodeWorksOnceUnderConcurrentAttempts(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	code := requestCode(t, server)
 
@@ -78,6 +82,7 @@ func TestCodeWorksOnceUnderConcurrentAttempts(t *testing.T) {
 }
 
 func TestCodeLastsTenMinutes(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	for age, expectedStatus := range map[time.Duration]int{
 		10*time.Minute - time.Second: http.StatusOK,
@@ -92,6 +97,7 @@ func TestCodeLastsTenMinutes(t *testing.T) {
 }
 
 func TestCodeAllowsFiveAttempts(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	for failureCount, expectedStatus := range map[int]int{4: http.StatusOK, 5: http.StatusBadRequest} {
 		server.Clock.Advance(time.Minute)
@@ -104,6 +110,7 @@ func TestCodeAllowsFiveAttempts(t *testing.T) {
 }
 
 func TestCodeDoesNotSignInAnotherEmail(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 
 	response := server.VerifyCode(t, "ken@example.com", requestCode(t, server))
@@ -112,6 +119,7 @@ func TestCodeDoesNotSignInAnotherEmail(t *testing.T) {
 }
 
 func TestNewUserHasLanguageOfCodeRequest(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	request := account.CodeRequest{Email: email, Language: locale.Japanese}
 	assert.NoError(t, server.Accounts.SendSignInCode(t.Context(), request))
@@ -122,6 +130,7 @@ func TestNewUserHasLanguageOfCodeRequest(t *testing.T) {
 }
 
 func TestCodeMailFollowsStoredLanguage(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	userID := server.SignIn(t, email).User.ID
 	_, err := server.Accounts.UpdateUser(t.Context(), userID, account.UserUpdate{Language: new(locale.Japanese)})
@@ -134,6 +143,7 @@ func TestCodeMailFollowsStoredLanguage(t *testing.T) {
 }
 
 func TestSessionTokenIsNotStored(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 
 	token := server.SignIn(t, email).Token
@@ -142,6 +152,7 @@ func TestSessionTokenIsNotStored(t *testing.T) {
 }
 
 func TestCodeRequestDoesNotStoreEmail(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 
 	requestCode(t, server)
@@ -150,6 +161,7 @@ func TestCodeRequestDoesNotStoreEmail(t *testing.T) {
 }
 
 func TestJobDeletesExpiredSessionsCodesAndRateLimitEvents(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	server.SignIn(t, "ken@example.com")
 	requestCode(t, server)
@@ -164,6 +176,7 @@ func TestJobDeletesExpiredSessionsCodesAndRateLimitEvents(t *testing.T) {
 }
 
 func TestJobKeepsUnexpiredCode(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	code := requestCode(t, server)
 

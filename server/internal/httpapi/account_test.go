@@ -22,6 +22,7 @@ func updateAccount(t *testing.T, server *apitest.Server, token string, update ap
 }
 
 func TestNewUserIsNamedAfterEmailLocalPart(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 
 	user := server.SignIn(t, "aiko@example.com").User
@@ -32,12 +33,14 @@ func TestNewUserIsNamedAfterEmailLocalPart(t *testing.T) {
 }
 
 func TestLongEmailLocalPartIsTruncatedToValidName(t *testing.T) {
+	t.Parallel()
 	user := apitest.NewServer(t).SignIn(t, strings.Repeat("a", 64)+"@example.com").User
 
 	assert.Equal(t, user.DisplayName, strings.Repeat("a", 60))
 }
 
 func TestUpdateAccountStoresTrimmedName(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	session := server.SignIn(t, "aiko@example.com")
 
@@ -49,6 +52,7 @@ func TestUpdateAccountStoresTrimmedName(t *testing.T) {
 }
 
 func TestUpdateAccountKeepsOmittedFields(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	session := server.SignIn(t, "aiko@example.com")
 
@@ -60,6 +64,7 @@ func TestUpdateAccountKeepsOmittedFields(t *testing.T) {
 }
 
 func TestUpdateAccountNamesInvalidField(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	token := server.SignIn(t, "aiko@example.com").Token
 	for name, testCase := range map[string]struct {
@@ -80,6 +85,7 @@ func TestUpdateAccountNamesInvalidField(t *testing.T) {
 }
 
 func TestSignOutRevokesOnlyItsOwnToken(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	firstToken := server.SignIn(t, "aiko@example.com").Token
 	server.Clock.Advance(time.Minute)
@@ -92,6 +98,7 @@ func TestSignOutRevokesOnlyItsOwnToken(t *testing.T) {
 }
 
 func TestSessionExpiresAfter90DaysWithoutUse(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	token := server.SignIn(t, "aiko@example.com").Token
 
@@ -101,6 +108,7 @@ func TestSessionExpiresAfter90DaysWithoutUse(t *testing.T) {
 }
 
 func TestSessionIsRenewedByUse(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	token := server.SignIn(t, "aiko@example.com").Token
 	server.Clock.Advance(89 * 24 * time.Hour)

@@ -34,6 +34,7 @@ func listBearerRoutes(t *testing.T) []apitest.Request {
 }
 
 func TestEveryBearerRouteRefusesMissingOrUnknownToken(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	for _, request := range listBearerRoutes(t) {
 		t.Run(request.Method+" "+request.Path, func(t *testing.T) {
@@ -46,6 +47,7 @@ func TestEveryBearerRouteRefusesMissingOrUnknownToken(t *testing.T) {
 }
 
 func TestEveryBearerRouteAnswers404ForAnotherUsersID(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	purchase := fixture.BuyPasses(t, "2027-05-03", 1)
 	testshuttle.SaveService(t, fixture.Shuttles)

@@ -14,6 +14,7 @@ import (
 )
 
 func TestPassOrderReturnsOrderPassAndInvoice(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 
 	actual := fixture.BuyPasses(t, "2027-05-01", 1)
@@ -43,6 +44,7 @@ func TestPassOrderReturnsOrderPassAndInvoice(t *testing.T) {
 }
 
 func TestGetOrderReturnsSameBodyAsPurchase(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	for name, request := range map[string]api.OrderRequest{
 		"passes": apitest.NewPassRequest(t, fixture.Product, "2027-05-03", 5),
@@ -57,6 +59,7 @@ func TestGetOrderReturnsSameBodyAsPurchase(t *testing.T) {
 }
 
 func TestCreateOrderNamesInvalidField(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	for name, testCase := range map[string]struct {
 		field         string
@@ -87,6 +90,7 @@ func TestCreateOrderNamesInvalidField(t *testing.T) {
 }
 
 func TestCreateOrderRefusesInvalidIdempotencyKey(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	for name, key := range map[string]string{"empty": "", "too long": strings.Repeat("k", 101), "not UTF-8": "\xff"} {
 		t.Run(name, func(t *testing.T) {
@@ -98,6 +102,7 @@ func TestCreateOrderRefusesInvalidIdempotencyKey(t *testing.T) {
 }
 
 func TestInvoicePDFIsServedAtItsURL(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	pdfURL := fixture.BuyPasses(t, "2027-05-01", 1).Invoice.PdfURL
 

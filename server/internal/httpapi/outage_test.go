@@ -10,6 +10,7 @@ import (
 )
 
 func TestCodeRequestReportsSMTPOutage(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	server.Inbox.Close()
 
@@ -17,6 +18,7 @@ func TestCodeRequestReportsSMTPOutage(t *testing.T) {
 }
 
 func TestCardPurchaseAndRefundWorkDuringSMTPOutage(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	fixture.Inbox.Close()
 
@@ -27,6 +29,7 @@ func TestCardPurchaseAndRefundWorkDuringSMTPOutage(t *testing.T) {
 }
 
 func TestCardFormReportsGatewayOutage(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	fixture.Gateway.SetAvailable(false)
 
@@ -36,6 +39,7 @@ func TestCardFormReportsGatewayOutage(t *testing.T) {
 }
 
 func TestSignInAndAccountDeletionWorkDuringGatewayOutage(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	fixture.Gateway.SetAvailable(false)
 
@@ -45,6 +49,7 @@ func TestSignInAndAccountDeletionWorkDuringGatewayOutage(t *testing.T) {
 }
 
 func TestReadsWorkDuringSMTPAndGatewayOutage(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	purchase := fixture.BuyPasses(t, "2027-05-01", 1)
 	fixture.Inbox.Close()

@@ -22,6 +22,7 @@ func getElementText(response apitest.Response, tagName string) string {
 }
 
 func TestVerificationPageShowsCurrentStatus(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	usedTicket, upcomingPasses := fixture.BuyTicket(t, "2027-05-01"), fixture.BuyPasses(t, "2027-05-03", 2).Passes
 	payloadByTitle := map[string]string{
@@ -45,6 +46,7 @@ func TestVerificationPageShowsCurrentStatus(t *testing.T) {
 }
 
 func TestVerificationPageOmitsHolder(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	pass := fixture.BuyPasses(t, "2027-05-01", 1).Passes[0]
 
@@ -55,6 +57,7 @@ func TestVerificationPageOmitsHolder(t *testing.T) {
 }
 
 func TestVerificationPageEscapesProductName(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	fixture.Product.Name.En, fixture.Product.Name.Ja = "<b>Izu</b>", ""
 	testcatalogue.SaveProduct(t, fixture.Catalogue, fixture.Product)
@@ -65,6 +68,7 @@ func TestVerificationPageEscapesProductName(t *testing.T) {
 }
 
 func TestVerificationPageAnswers404ForInvalidToken(t *testing.T) {
+	t.Parallel()
 	response := apitest.NewServer(t).Send(t, apitest.Request{Path: "/verify/invalid"})
 
 	response.AssertStatus(t, http.StatusNotFound)
@@ -72,6 +76,7 @@ func TestVerificationPageAnswers404ForInvalidToken(t *testing.T) {
 }
 
 func TestContentSecurityPolicyAllowsOnlyInlineStyleSheet(t *testing.T) {
+	t.Parallel()
 	response := apitest.NewServer(t).Send(t, apitest.Request{Path: "/payment-profile/return"})
 
 	hash := sha256.Sum256([]byte(getElementText(response, "style")))
@@ -80,6 +85,7 @@ func TestContentSecurityPolicyAllowsOnlyInlineStyleSheet(t *testing.T) {
 }
 
 func TestQRTokenHasDocumentedLayoutAndVerifiesWithPublishedKey(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	pass := fixture.BuyPasses(t, "2027-05-01", 1).Passes[0]
 	keys := apitest.Decode[api.TicketKeyList](t, fixture.Send(t, apitest.Request{Path: "/ticket-keys"}), http.StatusOK)

@@ -42,6 +42,7 @@ func listOrderStatuses(t *testing.T, fixture *apitest.SalesFixture) []order.Stat
 }
 
 func TestEachPassOfOrderHasItsOwnQRPayload(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 
 	result := fixture.BuyPasses(t, "2027-05-31", 5)
@@ -54,6 +55,7 @@ func TestEachPassOfOrderHasItsOwnQRPayload(t *testing.T) {
 }
 
 func TestDeclineIssuesNoPassOrInvoice(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	fixture.Gateway.SetOutcome(fakepayment.OutcomeDecline)
 
@@ -64,6 +66,7 @@ func TestDeclineIssuesNoPassOrInvoice(t *testing.T) {
 }
 
 func TestDeclineThenNewCardMakesOneFailedAndOnePaidOrder(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	fixture.Buyer.SaveCard(t, fakepayment.Card{Number: fakepayment.DeclinedCardNumber, ExpMonth: 1, ExpYear: 2030})
 
@@ -75,6 +78,7 @@ func TestDeclineThenNewCardMakesOneFailedAndOnePaidOrder(t *testing.T) {
 }
 
 func TestOrderIsRefusedWithoutCard(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	fixture.Buyer.Send(t, http.MethodDelete, "/payment-profile", nil)
 
@@ -84,6 +88,7 @@ func TestOrderIsRefusedWithoutCard(t *testing.T) {
 }
 
 func TestOrderIsRefusedWithExpiredCard(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	fixture.Buyer.SaveCard(t, fakepayment.Card{Number: fakepayment.TestCardNumber, ExpMonth: 4, ExpYear: 2027})
 
@@ -93,6 +98,7 @@ func TestOrderIsRefusedWithExpiredCard(t *testing.T) {
 }
 
 func TestChangedPriceIsRefusedBeforeAnyCharge(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	fixture.SetPassPrice(t, 4500)
 
@@ -103,6 +109,7 @@ func TestChangedPriceIsRefusedBeforeAnyCharge(t *testing.T) {
 }
 
 func TestStartDateThatPassedAtMidnightIsRefused(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	fixture.Clock.Set(t, "2027-05-02T00:01:00+09:00")
 
@@ -112,6 +119,7 @@ func TestStartDateThatPassedAtMidnightIsRefused(t *testing.T) {
 }
 
 func TestOrderIsRefusedForWhatIsNotOnSale(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	fixture.Product.Active, fixture.POI.Published = false, false
 	testcatalogue.SaveProduct(t, fixture.Catalogue, fixture.Product)
@@ -133,6 +141,7 @@ func TestOrderIsRefusedForWhatIsNotOnSale(t *testing.T) {
 }
 
 func TestTicketIsNotSoldForClosedDate(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	request := apitest.NewTicketRequest(t, fixture.POI, "2027-05-06")
 	fixture.POI.ClosedDates = []clock.Date{request.StartDate}
@@ -144,6 +153,7 @@ func TestTicketIsNotSoldForClosedDate(t *testing.T) {
 }
 
 func TestOrderKeepsNameAndPriceAtSale(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	expected := fixture.BuyPasses(t, "2027-05-01", 1)
 
@@ -154,6 +164,7 @@ func TestOrderKeepsNameAndPriceAtSale(t *testing.T) {
 }
 
 func TestSoldProductCannotBeDeleted(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	fixture.BuyPasses(t, "2027-05-01", 1)
 
@@ -163,6 +174,7 @@ func TestSoldProductCannotBeDeleted(t *testing.T) {
 }
 
 func TestHolderNameWithRareCharactersAndMarkupStaysText(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	const name = "𠮷田 😀 <b>'--</b>"
 	fixture.Buyer.Send(t, http.MethodPatch, "/account", api.AccountUpdate{DisplayName: new(name)})

@@ -11,6 +11,7 @@ import (
 )
 
 func TestFiftyConcurrentOrdersWithOneKeyMakeOneCharge(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 
 	responses := apitest.SendConcurrently(50, func(int) apitest.Response { return sendPassOrder(t, fixture, "key") })
@@ -21,6 +22,7 @@ func TestFiftyConcurrentOrdersWithOneKeyMakeOneCharge(t *testing.T) {
 }
 
 func TestRepeatedKeyReturnsStoredResultAfterDatePriceAndCardChange(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	expected := apitest.Decode[api.OrderResult](t, sendPassOrder(t, fixture, "key"), http.StatusCreated)
 	fixture.Clock.Set(t, "2027-05-02T00:01:00+09:00")
@@ -33,6 +35,7 @@ func TestRepeatedKeyReturnsStoredResultAfterDatePriceAndCardChange(t *testing.T)
 }
 
 func TestRepeatedKeyOfDeclinedOrderStaysDeclined(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	fixture.Gateway.SetOutcome(fakepayment.OutcomeDecline)
 	sendPassOrder(t, fixture, "key")
@@ -44,6 +47,7 @@ func TestRepeatedKeyOfDeclinedOrderStaysDeclined(t *testing.T) {
 }
 
 func TestRepeatedKeyOfPendingOrderDoesNotChargeAgain(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	fixture.Gateway.SetReplyHook(fakepayment.DropReply)
 	sendPassOrder(t, fixture, "key")
@@ -55,6 +59,7 @@ func TestRepeatedKeyOfPendingOrderDoesNotChargeAgain(t *testing.T) {
 }
 
 func TestSameKeyWithAnotherBodyIsRefused(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	sendPassOrder(t, fixture, "key")
 	otherTotal := apitest.NewPassRequest(t, fixture.Product, "2027-05-01", 1)
@@ -74,6 +79,7 @@ func TestSameKeyWithAnotherBodyIsRefused(t *testing.T) {
 }
 
 func TestSameKeyFromAnotherUserIsIndependentOrder(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	sendPassOrder(t, fixture, "key")
 	fixture.Buyer = fixture.CreateBuyer(t, "ken@example.com")

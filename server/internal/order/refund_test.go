@@ -23,6 +23,7 @@ func refundPass(t *testing.T, fixture *apitest.SalesFixture, id uuid.UUID) api.P
 }
 
 func TestRefundIssuesCreditNoteThatNamesOriginalInvoice(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	purchase := fixture.BuyPasses(t, "2027-05-03", 1)
 	fixture.Clock.Set(t, "2027-05-02T23:59:59+09:00")
@@ -40,6 +41,7 @@ func TestRefundIssuesCreditNoteThatNamesOriginalInvoice(t *testing.T) {
 }
 
 func TestRefundIsRefusedOncePassStarts(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	pass := fixture.BuyPasses(t, "2027-05-03", 1).Passes[0]
 	for _, now := range []string{"2027-05-03T00:00:00+09:00", "2027-05-05T00:00:00+09:00"} {
@@ -52,6 +54,7 @@ func TestRefundIsRefusedOncePassStarts(t *testing.T) {
 }
 
 func TestRepeatedRefundReturnsSameRefundAfterDeadline(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	pass := fixture.BuyPasses(t, "2027-05-03", 1).Passes[0]
 	expected := refundPass(t, fixture, pass.ID)
@@ -63,6 +66,7 @@ func TestRepeatedRefundReturnsSameRefundAfterDeadline(t *testing.T) {
 }
 
 func TestCreditNotesCancelInvoiceTaxExactly(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	fixture.SetPassPrice(t, 3700)
 
@@ -78,6 +82,7 @@ func TestCreditNotesCancelInvoiceTaxExactly(t *testing.T) {
 }
 
 func TestConcurrentRefundsOfOneOrderCancelItsTaxExactly(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	fixture.SetPassPrice(t, 3700)
 	passes := fixture.BuyPasses(t, "2027-05-03", 5).Passes
@@ -92,6 +97,7 @@ func TestConcurrentRefundsOfOneOrderCancelItsTaxExactly(t *testing.T) {
 }
 
 func TestConcurrentRefundsOfOnePassReturnPricePaidOnce(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	pass := fixture.BuyPasses(t, "2027-05-03", 3).Passes[0]
 	fixture.SetPassPrice(t, 5000)
@@ -105,6 +111,7 @@ func TestConcurrentRefundsOfOnePassReturnPricePaidOnce(t *testing.T) {
 }
 
 func TestOrderIsRefundedOnceAllItsItemsAre(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	purchase := fixture.BuyPasses(t, "2027-05-03", 2)
 
@@ -118,6 +125,7 @@ func TestOrderIsRefundedOnceAllItsItemsAre(t *testing.T) {
 }
 
 func TestRefundVoidsPassAtOnceWhileGatewayIsDown(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	pass := fixture.BuyPasses(t, "2027-05-03", 1).Passes[0]
 	fixture.Gateway.SetAvailable(false)
@@ -129,6 +137,7 @@ func TestRefundVoidsPassAtOnceWhileGatewayIsDown(t *testing.T) {
 }
 
 func TestJobCompletesRefundWhenGatewayRecovers(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	pass := fixture.BuyPasses(t, "2027-05-03", 1).Passes[0]
 	fixture.Gateway.SetAvailable(false)
@@ -141,6 +150,7 @@ func TestJobCompletesRefundWhenGatewayRecovers(t *testing.T) {
 }
 
 func TestRefundWithLostReplyMovesMoneyOnce(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	pass := fixture.BuyPasses(t, "2027-05-03", 2).Passes[0]
 	fixture.Gateway.SetReplyHook(fakepayment.DropReply)
@@ -154,6 +164,7 @@ func TestRefundWithLostReplyMovesMoneyOnce(t *testing.T) {
 }
 
 func TestTicketIsRefundableBeforeVisitDate(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	ticketID := fixture.BuyTicket(t, "2027-05-02").ID
 
@@ -165,6 +176,7 @@ func TestTicketIsRefundableBeforeVisitDate(t *testing.T) {
 }
 
 func TestTicketIsNotRefundableOnVisitDate(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	ticketID := fixture.BuyTicket(t, "2027-05-01").ID
 
@@ -174,6 +186,7 @@ func TestTicketIsNotRefundableOnVisitDate(t *testing.T) {
 }
 
 func TestPassThatExpiredWhileOrderWasPendingIsRefunded(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	fixture.Gateway.SetReplyHook(fakepayment.DropReply)
 	sendPassOrder(t, fixture, "key")

@@ -11,6 +11,7 @@ import (
 )
 
 func TestListPendingOrdersOmitsSettledOrders(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	sendPassOrder(t, fixture, "paid")
 	fixture.Gateway.SetAvailable(false)
@@ -24,6 +25,7 @@ func TestListPendingOrdersOmitsSettledOrders(t *testing.T) {
 }
 
 func TestListUserOrdersOmitsOtherUsers(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	expected := fixture.BuyPasses(t, "2027-05-01", 1).Order
 	fixture.Buyer = fixture.CreateBuyer(t, "ken@example.com")
@@ -47,6 +49,7 @@ func createOrderWithRefunds(t *testing.T, fixture *apitest.SalesFixture) api.Ord
 }
 
 func TestListPendingRefundsOmitsCompletedRefunds(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	purchase := createOrderWithRefunds(t, fixture)
 
@@ -59,6 +62,7 @@ func TestListPendingRefundsOmitsCompletedRefunds(t *testing.T) {
 }
 
 func TestOrderDetailsHaveCreditNoteOnlyForCompletedRefund(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	purchase := createOrderWithRefunds(t, fixture)
 

@@ -26,6 +26,7 @@ func createPassOrder(ctx context.Context, service *order.Service, fixture *apite
 }
 
 func TestGatewayTimeoutLeavesOrderPendingWithNothingIssued(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	fixture.Gateway.SetOutcome(fakepayment.OutcomeTimeout)
 
@@ -36,6 +37,7 @@ func TestGatewayTimeoutLeavesOrderPendingWithNothingIssued(t *testing.T) {
 }
 
 func TestPassAppearsAfterApprovalReplyIsLost(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	fixture.Gateway.SetReplyHook(fakepayment.DropReply)
 	sendPassOrder(t, fixture, "key").AssertStatus(t, http.StatusAccepted)
@@ -48,6 +50,7 @@ func TestPassAppearsAfterApprovalReplyIsLost(t *testing.T) {
 }
 
 func TestJobIssuesOnceAfterReplicaStopsBetweenChargeAndIssue(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	replicaPool, err := postgres.Connect(t.Context(), fixture.Pool.Config().ConnString())
 	assert.NoError(t, err)
@@ -66,6 +69,7 @@ func TestJobIssuesOnceAfterReplicaStopsBetweenChargeAndIssue(t *testing.T) {
 }
 
 func TestOrderCompletesWhenClientDisconnectsDuringCharge(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	ctx, disconnect := context.WithCancel(t.Context())
 	fixture.Gateway.SetReplyHook(disconnect)
@@ -77,6 +81,7 @@ func TestOrderCompletesWhenClientDisconnectsDuringCharge(t *testing.T) {
 }
 
 func TestRequestAndJobThatBothSeeApprovalIssueOnce(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	jobResult := make(chan error, 1)
 	fixture.Gateway.SetReplyHook(func() { jobResult <- fixture.Orders.SettlePendingOrders(t.Context()) })
@@ -91,6 +96,7 @@ func TestRequestAndJobThatBothSeeApprovalIssueOnce(t *testing.T) {
 }
 
 func TestRolledBackIssueLeavesNoGapInInvoiceNumbers(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	jobResult := make(chan error, 1)
 	fixture.Gateway.SetReplyHook(func() { jobResult <- fixture.Orders.SettlePendingOrders(t.Context()) })
@@ -104,6 +110,7 @@ func TestRolledBackIssueLeavesNoGapInInvoiceNumbers(t *testing.T) {
 }
 
 func TestJobFailsOrderWhoseDeclineReplyWasLost(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	fixture.Gateway.SetOutcome(fakepayment.OutcomeDecline)
 	fixture.Gateway.SetReplyHook(fakepayment.DropReply)
@@ -115,6 +122,7 @@ func TestJobFailsOrderWhoseDeclineReplyWasLost(t *testing.T) {
 }
 
 func TestOrderWithoutChargeFailsOnlyAfterExpiryAndClockSkew(t *testing.T) {
+	t.Parallel()
 	for age, expected := range map[time.Duration]order.Status{
 		59 * time.Second: order.StatusPending,
 		60 * time.Second: order.StatusFailed,
@@ -135,6 +143,7 @@ func TestOrderWithoutChargeFailsOnlyAfterExpiryAndClockSkew(t *testing.T) {
 }
 
 func TestOrderStaysPendingWhileLookUpFails(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	fixture.Gateway.SetReplyHook(fakepayment.DropReply)
 	sendPassOrder(t, fixture, "key")
