@@ -20,6 +20,7 @@ type Index struct {
 	// wordSuffixes holds each name from each of its words on, and syllableSuffixes from each syllable on.
 	wordSuffixes     suffixList
 	syllableSuffixes suffixList
+	wordTrie         *trie
 	categoryKeywords []categoryKeyword
 }
 
@@ -39,6 +40,7 @@ func NewIndex(places []routing.Place) *Index {
 	}
 	index.wordSuffixes = sortSuffixes(index.wordSuffixes)
 	index.syllableSuffixes = sortSuffixes(index.syllableSuffixes)
+	index.wordTrie = newTrie(index.wordSuffixes)
 	index.categoryKeywords = index.listCategoryKeywords()
 	return index
 }

@@ -28,7 +28,7 @@ func (i *Index) SearchPlaces(query routing.PlaceQuery) []routing.Place {
 	i.addWordMatches(&results, spellings)
 	i.addCategoryMatches(&results, spellings[0])
 	if phonetic := spellings[len(spellings)-1]; len(phonetic) >= minSyllableQueryLength && !results.isFull() {
-		results.addSuffixes(i.syllableSuffixes.selectPrefix(0, phonetic), len(phonetic), matchInsideWord, matchInsideWord)
+		results.addSuffixes(i.syllableSuffixes.selectPrefix(phonetic), len(phonetic), matchInsideWord, matchInsideWord)
 	}
 	if !results.hasMatch(matchWordStart) {
 		i.addUnorderedMatches(&results, words)
@@ -43,10 +43,14 @@ func (i *Index) SearchPlaces(query routing.PlaceQuery) []routing.Place {
 	return places
 }
 
+func (i *Index) selectWordSuffixes(prefix string) suffixList {
+	return i.wordTrie.selectSuffixes(i.wordTrie.getRoot(), prefix)
+}
+
 // addWordMatches adds the places with a word that starts with one of spellings.
 func (i *Index) addWordMatches(results *ranking, spellings []string) {
 	for _, spelling := range spellings {
-		results.addSuffixes(i.wordSuffixes.selectPrefix(0, spelling), len(spelling), matchWholeName, matchWordStart)
+		results.addSuffixes(i.selectWordSuffixes(spelling), len(spelling), matchWholeName, matchWordStart)
 	}
 }
 
@@ -59,7 +63,7 @@ func (i *Index) addUnorderedMatches(results *ranking, words []string) {
 	phoneticWords := make([]string, len(words))
 	for index, word := range words {
 		phoneticWords[index] = spellPhonetically(word)
-		matches := i.wordSuffixes.selectPrefix(0, phoneticWords[index])
+		matches := i.selectWordSuffixes(phoneticWords[index])
 		if index == 0 || len(matches) < len(rarestWordMatches) {
 			rarestWordMatches = matches
 		}

@@ -26,16 +26,8 @@ func sortSuffixes(suffixes suffixList) suffixList {
 	return slices.Clone(slices.Compact(suffixes))
 }
 
-// selectPrefix returns the suffixes that have prefix at byte offset. All of s must be equal before offset.
-func (s suffixList) selectPrefix(offset int, prefix string) suffixList {
-	s = s[sort.Search(len(s), func(index int) bool { return s[index].text[offset:] >= prefix }):]
-	if len(s) == 0 || !strings.HasPrefix(s[0].text[offset:], prefix) {
-		return nil
-	}
-	return s[:s.countPrefix(offset, prefix)]
-}
-
-// countPrefix is the length of selectPrefix for a list in which no suffix sorts before prefix.
-func (s suffixList) countPrefix(offset int, prefix string) int {
-	return sort.Search(len(s), func(index int) bool { return !strings.HasPrefix(s[index].text[offset:], prefix) })
+// selectPrefix returns the suffixes that start with prefix.
+func (s suffixList) selectPrefix(prefix string) suffixList {
+	s = s[sort.Search(len(s), func(index int) bool { return s[index].text >= prefix }):]
+	return s[:sort.Search(len(s), func(index int) bool { return !strings.HasPrefix(s[index].text, prefix) })]
 }
