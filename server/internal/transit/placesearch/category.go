@@ -1,13 +1,16 @@
 package placesearch
 
 import (
+	"slices"
 	"strings"
-
-	"kinme.app/server/internal/geo"
 )
 
-// categoryRadiusMeters is how far from Shimoda a beach can be and still match "Shimoda beach".
-const categoryRadiusMeters = 8000
+const (
+	// categoryRadiusMeters is how far from Shimoda a beach can be and still match "Shimoda beach".
+	categoryRadiusMeters = 8000
+	// minNameBytes keeps the "es" of "beaches" from being read as a place's name.
+	minNameBytes = 3
+)
 
 // keywordsByCategory holds what visitors call each routing.Place.POICategory.
 var keywordsByCategory = map[string][]string{
@@ -59,28 +62,28 @@ func (i *Index) addCategoryMatches(results *ranking, query string) {
 			for _, place := range keyword.places {
 				results.addMatch(suffix{place: place}, matchWholeName)
 			}
-		case hasKeyword:
-			if center, isFound := i.findPosition(name); isFound {
-				i.addNearbyPlaces(results, keyword.places, center)
-			}
+		case hasKeyword && len(name) >= minNameBytes:
+			i.addPlacesNearName(results, keyword.places, name)
 		}
 	}
 }
 
-// findPosition returns the position of the best place with a word that starts with name.
-func (i *Index) findPosition(name string) (geo.Point, bool) {
-	results := newRanking(i.rankInputs, nil)
-	i.addWordMatches(&results, listSpellings([]string{name}))
-	if len(results.candidates) == 0 {
-		return geo.Point{}, false
+// addPlacesNearName adds those of places that are near the best match of name. If none is, it adds
+// that match itself, because a query such as "Ito Onsen" also names the town.
+func (i *Index) addPlacesNearName(results *ranking, places []int32, name string) {
+	nameResults := newRanking(i.rankInputs, nil)
+	i.addWordMatches(&nameResults, listSpellings([]string{name}))
+	if len(nameResults.candidates) == 0 {
+		return
 	}
-	return i.places[results.candidates[0].place].Position, true
-}
-
-func (i *Index) addNearbyPlaces(results *ranking, places []int32, center geo.Point) {
-	for _, place := range places {
-		if center.DistanceMeters(i.places[place].Position) <= categoryRadiusMeters {
-			results.addMatch(suffix{place: place}, matchNearbyCategory)
-		}
+	namedPlace := nameResults.candidates[0].place
+	nearbyPlaces := slices.DeleteFunc(slices.Clone(places), func(place int32) bool {
+		return i.places[place].Position.DistanceMeters(i.places[namedPlace].Position) > categoryRadiusMeters
+	})
+	if len(nearbyPlaces) == 0 {
+		nearbyPlaces = []int32{namedPlace}
+	}
+	for _, place := range nearbyPlaces {
+		results.addMatch(suffix{place: place}, matchNearbyCategory)
 	}
 }

@@ -20,6 +20,7 @@ type Index struct {
 	// wordSuffixes holds each name from each of its words on, and syllableSuffixes from each syllable on.
 	wordSuffixes     suffixList
 	syllableSuffixes suffixList
+	// wordTrie indexes wordSuffixes.
 	wordTrie         *trie
 	categoryKeywords []categoryKeyword
 }

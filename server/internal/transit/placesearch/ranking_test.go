@@ -62,3 +62,11 @@ func TestSearchListsCategoryNearNamedPlace(t *testing.T) {
 func TestSearchListsNoCategoryNearUnknownPlace(t *testing.T) {
 	assert.Equal(t, searchFromLatitude("Waikiki beach", 35), nil)
 }
+
+func TestSearchListsNamedPlaceWhenCategoryHasNoneNearby(t *testing.T) {
+	assert.Equal(t, searchFromLatitude("Shimoda theme park", 35), []string{"station"})
+}
+
+func TestSearchReadsPluralEndingAsNoPlaceName(t *testing.T) {
+	assert.Equal(t, searchFromLatitude("theme parks", 35), []string{"granpal"})
+}
