@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"encoding/json"
 	"net/http"
+	"strings"
 	"testing"
 	"time"
 
@@ -51,6 +52,15 @@ func TestResponseIsCompressedOnlyOnRequest(t *testing.T) {
 
 		assert.Equal(t, response.Header.Get("Content-Encoding"), expected)
 	}
+}
+
+func TestOversizedHeaderIsRefused(t *testing.T) {
+	request := newGetRequest(t, startServer(t, apitest.NewServer(t)).url+"/time")
+	request.Header.Set("Cookie", strings.Repeat("a", 40<<10))
+
+	response := sendRequest(t, request, nil)
+
+	response.AssertStatus(t, http.StatusRequestHeaderFieldsTooLarge)
 }
 
 func TestPublicListenerServesNoMetrics(t *testing.T) {
