@@ -19,6 +19,7 @@ import (
 
 	"kinme.app/server/dev/devdatabase"
 	"kinme.app/server/dev/seed"
+	"kinme.app/server/internal/admin"
 	"kinme.app/server/internal/app"
 	"kinme.app/server/internal/postgres"
 	"kinme.app/server/test/fakesmtp"
@@ -82,6 +83,9 @@ func runServer(ctx context.Context) (err error) {
 	addPaymentRoutes(mux, server)
 	server.Handler = allowPreviewOrigin(mux)
 
+	if _, err := admin.Add(ctx, pool, seed.AdminEmail); err != nil {
+		return fmt.Errorf("add the test admin: %w", err)
+	}
 	if os.Getenv("DEV_SEED") != "false" {
 		if err := seed.Apply(ctx, server); err != nil {
 			return fmt.Errorf("seed the sample data: %w", err)

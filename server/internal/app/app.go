@@ -12,6 +12,7 @@ import (
 	"github.com/prometheus/client_golang/prometheus/collectors"
 
 	"kinme.app/server/internal/account"
+	"kinme.app/server/internal/admin"
 	"kinme.app/server/internal/catalogue"
 	"kinme.app/server/internal/clock"
 	"kinme.app/server/internal/config"
@@ -45,6 +46,7 @@ type App struct {
 
 	Mail      *mail.Client
 	Accounts  *account.Service
+	Admins    *admin.Service
 	Catalogue *catalogue.Service
 	Feedback  *feedback.Service
 	Invoices  *invoice.Service
@@ -112,6 +114,9 @@ func (a *App) newHandler() (http.Handler, error) {
 	}
 	mux := http.NewServeMux()
 	mux.Handle("/", apiHandler)
+	if err := a.mountBackOffice(mux); err != nil {
+		return nil, err
+	}
 
 	handler := middleware.RecordRequests(a.Logger, a.metrics, gzhttp.GzipHandler(mux))
 	return middleware.ResolveClientAddress(a.Config.TrustedProxies, handler), nil
