@@ -42,5 +42,24 @@ export async function openItinerary(app, text) {
 
 /** Route Detail scrolls to its later legs only once its sheet is expanded. */
 export async function expandRouteDetail(app) {
-  await app.pressButton(app.t('routeDetail.expand'));
+  const handle = await app.getButton(app.t('routeDetail.expand')).elementHandle();
+  // A click on a moving sheet makes Playwright scroll the sheet's container.
+  await handle.waitForElementState('stable');
+  await handle.click();
+  await handle.waitForElementState('stable');
+}
+
+/** Grants the location permission. The default position is a short walk from Izu-Kogen. */
+export async function shareLocation(app, { lat, lng } = { lat: 34.879, lng: 139.1065 }) {
+  await app.page.context().grantPermissions(['geolocation']);
+  await app.page.context().setGeolocation({ latitude: lat, longitude: lng });
+}
+
+/** Stars the best match of each query, from the next launch on. */
+export async function storeFavourites(app, queries) {
+  const favouritePlaces = await Promise.all(queries.map((query) => app.findPlace(query)));
+  await app.page.addInitScript(
+    (state) => localStorage.setItem('kinme.places', JSON.stringify({ state, version: 1 })),
+    { favouritePlaces },
+  );
 }

@@ -59,7 +59,7 @@ export function useItineraryResults(search) {
   /** @returns {Pager | null} */
   function getPager(direction) {
     const nextTime = getAdjacentSearchTime(itineraries, direction);
-    if (!nextTime) return null;
+    if (!nextTime || isOffline) return null;
     const times = pageTimes[direction];
     const lastQuery = pageQueries[direction][times.length - 1];
     if (lastQuery?.isPending) return { status: 'loading' };

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { shallow } from 'zustand/shallow';
 
 import { useReminderStore } from './useStores';
 import { useDependencies } from '../context/DependenciesContext';
@@ -27,8 +26,7 @@ export function useReminder(reminder, onEnable) {
 
   useEffect(() => {
     // The store is read here, because another effect may have removed the reminder since the render.
-    const currentReminder = stores.reminder.getState().reminders[reminder.id];
-    if (currentReminder && !shallow(currentReminder, reminder)) setReminder(reminder);
+    if (reminder.id in stores.reminder.getState().reminders) setReminder(reminder);
   }, [reminder, setReminder, stores]);
 
   return {

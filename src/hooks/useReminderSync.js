@@ -16,7 +16,7 @@ export function useReminderSync() {
     // Overlapping syncs could schedule a reminder again after its removal.
     lastSyncRef.current = lastSyncRef.current
       .then(() => syncReminders(notifications, stores))
-      .catch(() => toast(i18n.t('reminders.failed')));
+      .catch(() => toast(i18n.t('reminders.failed'), { id: 'reminderSyncFailed' }));
   }, [reminders, i18n, notifications, stores]);
 
   useEffect(() => notifications.subscribeToPresses(openUrl), [notifications, openUrl]);

@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/shallow';
+
 import { createPersistedStore } from './createPersistedStore';
 
 /**
@@ -16,8 +18,11 @@ export function createReminderStore(storage) {
     reminders: {},
 
     /** @param {Reminder} reminder Replaces any reminder with the same id */
-    setReminder: (reminder) =>
-      set(({ reminders }) => ({ reminders: { ...reminders, [reminder.id]: reminder } })),
+    setReminder(reminder) {
+      const { reminders } = get();
+      if (shallow(reminders[reminder.id], reminder)) return;
+      set({ reminders: { ...reminders, [reminder.id]: reminder } });
+    },
 
     /** Does nothing for an unknown `id`. */
     removeReminder(id) {

@@ -1,3 +1,4 @@
+import { hasTransferWithStatus } from './itineraryTimeline';
 import { getDurationMin, getExpectedArrivalMs, getExpectedDepartureMs, isTransitLeg } from './leg';
 import { toEpochMs } from './tokyoTime';
 
@@ -21,10 +22,12 @@ export function removeDelays(itinerary) {
   return updateTransitLegs(itinerary, (leg) => replaceDelays(leg, {}));
 }
 
-/** @returns {Schemas['LegState']} */
-export function getItineraryState({ legs }) {
-  if (legs.some(({ state }) => state === 'cancelled')) return 'cancelled';
-  return legs.some(({ state }) => state === 'unknown') ? 'unknown' : 'running';
+/** @returns {Schemas['LegState'] | 'missedTransfer'} */
+export function getItineraryState(itinerary) {
+  const legStates = itinerary.legs.map(({ state }) => state);
+  if (legStates.includes('cancelled')) return 'cancelled';
+  if (legStates.includes('unknown')) return 'unknown';
+  return hasTransferWithStatus(itinerary, 'missed') ? 'missedTransfer' : 'running';
 }
 
 /** Returns the departure delay that is furthest from 0, or undefined without live data. */

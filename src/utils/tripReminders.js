@@ -20,7 +20,8 @@ export function getTripReminderId(trip, kind) {
  */
 export function createTripReminder(trip, kind, { t, localize }) {
   const itinerary = kind === 'departure' ? trip.itinerary : trip.lastReturnItinerary;
-  if (!itinerary || getItineraryState(itinerary) === 'cancelled') return null;
+  if (!itinerary) return null;
+  if ([trip.itinerary, itinerary].map(getItineraryState).includes('cancelled')) return null;
   if (kind === 'lastReturn' && arrivesAfterLastReturn(trip)) return null;
 
   return {

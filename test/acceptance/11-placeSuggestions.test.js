@@ -10,9 +10,9 @@ test('typing a destination shows suggestions with the provider attribution under
   await pressButton(/^To,/);
   await enterSearchText('shimo');
 
-  const [station, busStop, poi, lastLine] = screen.getAllByText(/Shimoda|^Places:/);
+  const [station, busStop, poi, lastLine] = screen.getAllByText(/Shimoda|^Places ·/);
   expect(station).toHaveTextContent('Izukyu-Shimoda');
   expect(busStop).toHaveTextContent('Shimoda Station');
   expect(poi).toHaveTextContent('Shimoda Aquarium');
-  expect(lastLine).toHaveTextContent('Places: Kinme sample timetable for Izu');
+  expect(lastLine).toHaveTextContent('Places · Kinme sample timetable for Izu');
 });

@@ -15,13 +15,14 @@ import { REGION_BOUNDS } from '../../config/region';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useLocale } from '../../context/useLocale';
 import { useCurrentPosition } from '../../hooks/useCurrentPosition';
+import { useMapPointPlace } from '../../hooks/useMapPointPlace';
 import { useShuttleService } from '../../hooks/useShuttleService';
 import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/spacing';
 import { getBounds } from '../../utils/geo';
 import { MAX_FIT_ZOOM } from '../../utils/mapCamera';
-import { createPositionPlace } from '../../utils/positionPlace';
 import { getZonePositions, isInsideZone } from '../../utils/shuttleZone';
+import { StatusBarScrim } from '../map/StatusBarScrim';
 
 /** The visitor moves the map under a fixed pin. A shuttle's points must be inside its zone. */
 export function ChooseOnMapScreen({ route }) {
@@ -37,7 +38,7 @@ export function ChooseOnMapScreen({ route }) {
   const zone = isShuttleField(field) ? shuttleService?.zone : undefined;
   const zonePositions = zone && getZonePositions(zone);
   const isOutsideZone = Boolean(zone && center && !isInsideZone(center, zone));
-  const place = center && createPositionPlace('map_point', center, t);
+  const place = useMapPointPlace(center);
 
   async function moveToCurrentPosition() {
     const { position } = await requestPosition();
@@ -64,6 +65,7 @@ export function ChooseOnMapScreen({ route }) {
           polygons={zone ? [{ id: 'zone', positions: zonePositions, color: colors.shuttle }] : []}
           onViewportChange={(viewport) => setCenter(viewport.center)}
         />
+        <StatusBarScrim extraHeight={spacing.large} />
         <CenterPin color={isOutsideZone ? colors.danger : colors.accent} />
         <View style={styles.notice}>
           {isOutsideZone ? (

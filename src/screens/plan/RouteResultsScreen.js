@@ -28,7 +28,7 @@ export function RouteResultsScreen() {
       <ScreenHeader
         title={localize(destination.name)}
         subtitle={joinParts(
-          t('routeResults.from', { name: localize(origin.name) }),
+          t('routeResults.from', { name: localize(origin.name), context: origin.kind }),
           searchTimeLabel,
           !isPhoneOnTokyoTime(nowMs) && t('common.japanTime'),
           productIds && t('plan.passOnly'),

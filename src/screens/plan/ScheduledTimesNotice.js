@@ -7,7 +7,7 @@ import { OfflineBanner } from '../shared/OfflineBanner';
 export function ScheduledTimesNotice({ style }) {
   const { t } = useLocale();
   const { isOffline } = useConnectivity();
-  const message = t('itinerary.notLive');
+  const message = t('departures.notLive');
   if (isOffline) return <OfflineBanner message={message} style={style} />;
   return <Notice tone="warning" icon="time" title={message} style={style} />;
 }

@@ -3,10 +3,6 @@ import { useLocale } from '../../context/useLocale';
 import { colors } from '../../styles/colors';
 
 export function TimetableAttribution({ attribution }) {
-  const { t, localize } = useLocale();
-  return (
-    <Caption color={colors.foregroundTertiary}>
-      {t('itinerary.attribution', { provider: localize(attribution) })}
-    </Caption>
-  );
+  const { localize } = useLocale();
+  return <Caption color={colors.foregroundTertiary}>{localize(attribution)}</Caption>;
 }

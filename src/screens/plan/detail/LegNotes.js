@@ -9,22 +9,23 @@ import { colors } from '../../../styles/colors';
 /** What the visitor has to know, or do, to take this bus or train. */
 export function LegNotes({ leg: { staysOnBoard, boardingNote, alightingNote, alertIds } }) {
   const { t } = useLocale();
-  const noteKeys = [
-    staysOnBoard && 'stayOnBoard',
-    boardingNote && `boarding.${boardingNote}`,
-    alightingNote && `alighting.${alightingNote}`,
-    alertIds.length > 0 && 'hasAlert',
+  const createWarning = (text) => ({ icon: 'warning', color: colors.warning, text });
+  const notes = [
+    staysOnBoard && {
+      icon: 'information-circle',
+      color: colors.train,
+      text: t('routeDetail.notes.stayOnBoard'),
+    },
+    boardingNote && createWarning(t(`departures.boardingNotes.${boardingNote}`)),
+    alightingNote && createWarning(t(`routeDetail.notes.alighting.${alightingNote}`)),
+    alertIds.length > 0 && createWarning(t('routeDetail.notes.hasAlert')),
   ].filter(Boolean);
 
-  return noteKeys.map((noteKey) => (
-    <Row key={noteKey} gap={6}>
-      {noteKey === 'stayOnBoard' ? (
-        <Icon name="information-circle" size={15} color={colors.train} />
-      ) : (
-        <Icon name="warning" size={15} color={colors.warning} />
-      )}
+  return notes.map(({ icon, color, text }) => (
+    <Row key={text} gap={6}>
+      <Icon name={icon} size={15} color={color} />
       <Caption color={colors.foreground} style={styles.text}>
-        {t(`routeDetail.notes.${noteKey}`)}
+        {text}
       </Caption>
     </Row>
   ));

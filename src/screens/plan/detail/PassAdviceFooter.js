@@ -7,10 +7,8 @@ import { Caption } from '../../../components/Caption';
 import { Row } from '../../../components/Row';
 import { ScreenFooter } from '../../../components/ScreenFooter';
 import { useLocale } from '../../../context/useLocale';
-import { useConnectivity } from '../../../hooks/useConnectivity';
 import { spacing } from '../../../styles/spacing';
 import { formatYen } from '../../../utils/formatYen';
-import { getItineraryState } from '../../../utils/itineraryRealtime';
 import { joinParts } from '../../../utils/joinParts';
 
 // Larger text would leave no room for the timeline on a small phone.
@@ -19,19 +17,17 @@ const MAX_FONT_SCALE = 1.3;
 /** Names the cheapest covering pass, and says whether it beats single fares there and back. */
 export function PassAdviceFooter({ itinerary }) {
   const { t, localize } = useLocale();
-  const { isOffline } = useConnectivity();
   const { advice, openCheckout } = usePassAdvice(itinerary);
-  if (!advice || isOffline || getItineraryState(itinerary) !== 'running') return null;
+  if (!advice) return null;
 
   const { product, comparison, returnFareJpy } = advice;
   const fare = returnFareJpy === undefined ? undefined : formatYen(returnFareJpy);
-  const variant = product.modes.length === 1 && t(`routeDetail.onlyMode.${product.modes[0]}`);
   return (
     <ScreenFooter>
       <Row gap={spacing.medium}>
         <View accessible style={styles.texts}>
           <AppText weight={600} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {joinParts(localize(product.name), variant, formatYen(product.priceJpy))}
+            {joinParts(localize(product.name), formatYen(product.priceJpy))}
           </AppText>
           <Caption maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {t(`routeDetail.advice.${comparison}`, { fare })}

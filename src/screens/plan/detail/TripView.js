@@ -11,7 +11,9 @@ import { TripWarnings } from './TripWarnings';
 import { FloatingHeader } from '../../../components/FloatingHeader';
 import { Screen } from '../../../components/Screen';
 import { useLiveTrip } from '../../../hooks/useLiveTrip';
+import { spacing } from '../../../styles/spacing';
 import { getServiceDate } from '../../../utils/itineraryResults';
+import { StatusBarScrim } from '../../map/StatusBarScrim';
 import { ItineraryAlerts } from '../ItineraryAlerts';
 import { LastReturnBanner } from '../LastReturnBanner';
 import { ScheduledTimesNotice } from '../ScheduledTimesNotice';
@@ -29,6 +31,7 @@ export function TripView({ trip: plannedTrip }) {
       <FloatingHeader action={<SaveTripButton trip={trip} />} />
       <View style={styles.body}>
         <ItineraryMap itinerary={plannedTrip.itinerary} bottomPadding={sheetHeight} />
+        <StatusBarScrim extraHeight={spacing.large} />
         <TripSheet initialHeight={sheetHeight}>
           <TripSummary itinerary={trip.itinerary} />
           {!isLive && <ScheduledTimesNotice />}

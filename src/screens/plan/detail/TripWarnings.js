@@ -5,7 +5,6 @@ import { useLocale } from '../../../context/useLocale';
 import { useClockStore, usePlanStore } from '../../../hooks/useStores';
 import { getItineraryState } from '../../../utils/itineraryRealtime';
 import { DEPART_NOW } from '../../../utils/itineraryResults';
-import { hasTransferWithStatus } from '../../../utils/itineraryTimeline';
 import { toEpochMs } from '../../../utils/tokyoTime';
 import { arrivesAfterLastReturn } from '../../../utils/trip';
 
@@ -15,7 +14,7 @@ export function TripWarnings({ trip }) {
   const navigation = useNavigation();
   const getNowMs = useClockStore((state) => state.getNowMs);
   const { setPlace, setSearchTime } = usePlanStore((state) => state);
-  const disruption = getDisruption(trip.itinerary);
+  const state = getItineraryState(trip.itinerary);
 
   function findOtherRoutes() {
     const timeMs = toEpochMs(trip.itinerary.depart);
@@ -27,10 +26,10 @@ export function TripWarnings({ trip }) {
 
   return (
     <>
-      {disruption !== null && (
+      {state !== 'running' && (
         <Notice
           tone="danger"
-          title={t(`routeDetail.disruptions.${disruption}`)}
+          title={t(`routeDetail.disruptions.${state}`)}
           message={t('routeDetail.findOtherRoutes')}
           onPress={findOtherRoutes}
         />
@@ -45,11 +44,4 @@ export function TripWarnings({ trip }) {
       )}
     </>
   );
-}
-
-/** @returns {'cancelled' | 'unknown' | 'missedTransfer' | null} */
-function getDisruption(itinerary) {
-  const state = getItineraryState(itinerary);
-  if (state !== 'running') return state;
-  return hasTransferWithStatus(itinerary, 'missed') ? 'missedTransfer' : null;
 }

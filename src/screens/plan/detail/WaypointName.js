@@ -20,7 +20,7 @@ export function WaypointName({ waypoint: { leg, endpoint, stopId }, name, isBoar
   const signName = getSignName(name);
   const hasPlatform = isBoarding && isTransitLeg(leg) && endpoint.platform !== undefined;
   const platformLabel =
-    hasPlatform && t(`routeDetail.platform.${leg.mode}`, { platform: endpoint.platform });
+    hasPlatform && t(`departures.platform.${leg.mode}`, { platform: endpoint.platform });
 
   const content = (
     <Row canWrap isSpread style={styles.content}>

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useCatalogue } from '../../../hooks/useCatalogue';
+import { useConnectivity } from '../../../hooks/useConnectivity';
 import { useTicketStore } from '../../../hooks/useStores';
 import { useToday } from '../../../hooks/useToday';
+import { getItineraryState } from '../../../utils/itineraryRealtime';
 import { getPassAdvice, listLegsNeedingPass } from '../../../utils/passAdvice';
 
 /** Returns the advice for the legs that no held pass covers, and the way to follow it. */
@@ -10,7 +12,11 @@ export function usePassAdvice(itinerary) {
   const navigation = useNavigation();
   const products = useCatalogue().data?.products ?? [];
   const passes = useTicketStore((state) => state.passes);
-  const legs = listLegsNeedingPass(itinerary, passes, useToday());
+  const today = useToday();
+  const { isOffline } = useConnectivity();
+
+  const canAdvise = !isOffline && getItineraryState(itinerary) === 'running';
+  const legs = canAdvise ? listLegsNeedingPass(itinerary, passes, today) : [];
   const advice = getPassAdvice(legs, products);
 
   return {

@@ -11,8 +11,11 @@ import { usePlanStore } from '../../../hooks/useStores';
 import { colors } from '../../../styles/colors';
 import { radii, spacing } from '../../../styles/spacing';
 import { getBounds } from '../../../utils/geo';
+import { StatusBarScrim } from '../../map/StatusBarScrim';
 
 const MIN_VISIBLE_HEIGHT = 84;
+const REGION_CAMERA = { center: { lat: 34.85, lng: 138.95 }, zoom: 9.4 };
+const PLACE_ZOOM = 10.5;
 
 /** The region, or both ends of the journey once they are chosen. The sheet covers its lower edge. */
 export function PlanMap() {
@@ -23,10 +26,8 @@ export function PlanMap() {
   const origin = usePlanStore((state) => state.origin);
   const destination = usePlanStore((state) => state.destination);
 
-  const bounds = useMemo(
-    () => (origin && destination ? getBounds([origin, destination]) : REGION_BOUNDS),
-    [origin, destination],
-  );
+  const places = [origin, destination].filter(Boolean);
+  const camera = useMemo(() => getCamera(origin, destination), [origin, destination]);
 
   function createMarker(id, { kind, lat, lng, name }, appearance) {
     const marker = { id, lat, lng, label: localize(name) };
@@ -41,11 +42,13 @@ export function PlanMap() {
   return (
     <View style={[styles.container, { minHeight: insets.top + MIN_VISIBLE_HEIGHT + radii.sheet }]}>
       <MapView
-        bounds={bounds}
+        bounds={places.length > 0 ? getBounds(places) : REGION_BOUNDS}
+        camera={camera}
         markers={markers}
         padding={{ top: insets.top, bottom: radii.sheet }}
         style={StyleSheet.absoluteFill}
       />
+      <StatusBarScrim extraHeight={spacing.large} />
       <Chip
         icon="car"
         label={t('plan.freeShuttle')}
@@ -54,6 +57,13 @@ export function PlanMap() {
       />
     </View>
   );
+}
+
+/** A fixed zoom keeps the map legible however little of it the sheet leaves. Two places are fitted. */
+function getCamera(origin, destination) {
+  if (origin && destination) return undefined;
+  const place = origin ?? destination;
+  return place ? { center: place, zoom: PLACE_ZOOM } : REGION_CAMERA;
 }
 
 const styles = StyleSheet.create({

@@ -27,21 +27,21 @@ export function useFindRoutes() {
     }
   }, [position, getPlan, t]);
 
-  /** Empties the field, and returns false, if there is no position. */
-  async function refreshLocation(field) {
+  async function findRoutesWithLocation() {
     const result = await requestPosition();
-    const place = result.position && createPositionPlace('current_location', result.position, t);
-    getPlan().setPlace(field, place ?? null);
-    return place !== undefined;
+    // The visitor may have changed the places, or left the screen, while waiting.
+    const field = findLocationField(getPlan());
+    if (!field || !navigation.isFocused()) return;
+    if (!result.position) return getPlan().setPlace(field, null);
+    getPlan().setPlace(field, createPositionPlace('current_location', result.position, t));
+    navigation.navigate('RouteResults');
   }
 
-  async function findRoutes() {
+  function findRoutes() {
     const emptyField = findEmptyField(getPlan());
-    if (emptyField) return navigation.navigate('PlaceSearch', { field: emptyField });
-
-    const locationField = findLocationField(getPlan());
-    const hasPlaces = !locationField || (await refreshLocation(locationField));
-    if (hasPlaces && navigation.isFocused()) navigation.navigate('RouteResults');
+    if (emptyField) navigation.navigate('PlaceSearch', { field: emptyField });
+    else if (findLocationField(getPlan())) findRoutesWithLocation();
+    else navigation.navigate('RouteResults');
   }
 
   return { findRoutes, isLocating, locationProblem: hasEmptyField ? problem : undefined };

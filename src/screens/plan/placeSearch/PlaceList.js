@@ -7,7 +7,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Row } from '../../../components/Row';
 import { useLocale } from '../../../context/useLocale';
 import { colors } from '../../../styles/colors';
-import { getPlaceAppearance } from '../../../styles/placeAppearances';
+import { getMapItemAppearance } from '../../../styles/mapAppearances';
 import { formatDistance } from '../../../utils/formatDistance';
 import { joinLabelParts, joinParts } from '../../../utils/joinParts';
 import { splitAtMatch } from '../../../utils/textMatch';
@@ -30,7 +30,7 @@ export function PlaceList({ places, field, searchText = '' }) {
 
 function PlaceRow({ place, searchText, onPress }) {
   const { t, localize, getSignName } = useLocale();
-  const { icon, color } = getPlaceAppearance(place);
+  const { icon, color } = getMapItemAppearance(place);
   const name = localize(place.name);
   const { prefix, match, suffix } = splitAtMatch(name, searchText);
   const distance = place.distanceMeters !== undefined && formatDistance(place.distanceMeters);

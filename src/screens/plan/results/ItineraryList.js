@@ -40,14 +40,16 @@ export function ItineraryList({ search, places, results }) {
   }
 
   function renderDateHeader({ section: { key: date, data } }) {
-    const isDateImplied = date === searchDate && date === sections[0].key;
+    const isFirstDate = date === sections[0].key;
+    const pager = isFirstDate ? getPager(topDirection) : null;
     return (
-      <>
-        {!isDateImplied && (
+      <View style={!pager && styles.block}>
+        {(!isFirstDate || date !== searchDate) && (
           <SectionLabel style={styles.date}>{formatRelativeDate(date, today)}</SectionLabel>
         )}
-        <LastReturnBanner trip={createTrip(data[0], date)} date={date} style={styles.block} />
-      </>
+        <LastReturnBanner trip={createTrip(data[0], date)} date={date} />
+        <PageButton direction={topDirection} icon="chevron-up" pager={pager} />
+      </View>
     );
   }
 
@@ -76,7 +78,6 @@ export function ItineraryList({ search, places, results }) {
         <>
           {!isLive && <ScheduledTimesNotice style={styles.block} />}
           <ItineraryAlerts itineraries={itineraries} style={styles.block} />
-          <PageButton direction={topDirection} icon="chevron-up" pager={getPager(topDirection)} />
         </>
       }
       ListFooterComponent={

@@ -17,13 +17,6 @@ export function LegChips({ legs }) {
     <Row canWrap gap={spacing.tiny}>
       {legs.map((leg, index) => (
         <Row key={index} gap={spacing.tiny} style={styles.shrinkable}>
-          {index > 0 && (
-            <Icon
-              name={leg.staysOnBoard ? 'remove' : 'chevron-forward'}
-              size={12}
-              color={colors.foregroundTertiary}
-            />
-          )}
           {leg.mode === 'walk' ? (
             <Row gap={1}>
               <Icon name="walk" size={17} color={colors.foregroundSecondary} />
@@ -34,6 +27,13 @@ export function LegChips({ legs }) {
               mode={leg.mode}
               label={formatLegName(leg, locale)}
               style={styles.shrinkable}
+            />
+          )}
+          {index < legs.length - 1 && (
+            <Icon
+              name={legs[index + 1].staysOnBoard ? 'remove' : 'chevron-forward'}
+              size={12}
+              color={colors.foregroundTertiary}
             />
           )}
         </Row>

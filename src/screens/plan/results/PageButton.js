@@ -5,7 +5,6 @@ import { Icon } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
 import { Spinner } from '../../../components/Spinner';
 import { useLocale } from '../../../context/useLocale';
-import { useConnectivity } from '../../../hooks/useConnectivity';
 import { colors } from '../../../styles/colors';
 import { sizes } from '../../../styles/spacing';
 
@@ -23,8 +22,7 @@ const colorByStatus = {
  */
 export function PageButton({ direction, icon, pager }) {
   const { t } = useLocale();
-  const { isOffline } = useConnectivity();
-  if (!pager || isOffline) return null;
+  if (!pager) return null;
 
   const { status, loadPage } = pager;
   const color = colorByStatus[status];
