@@ -65,8 +65,11 @@ function GoogleMap({ size, ...props }) {
   function moveCamera(camera) {
     setMovedCamera(camera);
     if (!isReady) return;
-    if (isMotionReduced) mapRef.current.setCamera(toNativeCamera(camera));
-    else mapRef.current.animateCamera(toNativeCamera(camera), { duration: CAMERA_ANIMATION_MS });
+    // Android runs a frame's commands before its prop updates, and new padding stops an animation.
+    requestAnimationFrame(() => {
+      if (isMotionReduced) mapRef.current?.setCamera(toNativeCamera(camera));
+      else mapRef.current?.animateCamera(toNativeCamera(camera), { duration: CAMERA_ANIMATION_MS });
+    });
   }
 
   function handleMapReady() {

@@ -32,6 +32,7 @@ jest.mock('react-native-maps', () => {
 const SHIMODA = { id: 'shimoda', lat: 34.68, lng: 138.94 };
 const ITO = { id: 'ito', lat: 34.97, lng: 139.09 };
 const ATAMI = { id: 'atami', lat: 35.1, lng: 139.08 };
+const FRAME_MS = 17;
 const MAP_SIZE = { width: 512, height: 800 };
 /** What a map of MAP_SIZE reports at zoom 12. */
 const REGION = { latitude: 34.7, longitude: 138.9, longitudeDelta: 720 / 2 ** 12 };
@@ -47,6 +48,7 @@ function renderMap(props, { isReady = true } = {}) {
 
 function updateMap(props) {
   screen.rerender(<MapView bounds={REGION_BOUNDS} {...props} />);
+  act(() => jest.advanceTimersByTime(FRAME_MS));
 }
 
 function dragMap() {

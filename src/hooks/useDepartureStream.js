@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
 import { useConnectivity } from './useConnectivity';
-import { getDeparturesQueryKey } from './useDepartures';
 import { useIsVisible } from './useIsVisible';
 import { STREAM_MAX_RETRY_DELAY_MS, STREAM_MIN_RETRY_DELAY_MS } from '../config/departures';
 import { useDependencies } from '../context/DependenciesContext';
+import { getDeparturesQueryKey } from '../services/departureCache';
 import { streamDepartures } from '../services/stopService';
 
 /** Writes a stop's pushed departures into useDepartures' query while the screen is visible. */

@@ -36,7 +36,7 @@ export function useMapLayers() {
     () =>
       groupMapItems({ pois, stops, mobilityStations }).map((group) => ({
         ...group,
-        clusterIndex: createClusterIndex(group.items),
+        clusterIndex: createClusterIndex(group),
       })),
     [pois, stops, mobilityStations],
   );

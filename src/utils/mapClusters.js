@@ -13,17 +13,19 @@ import { getViewport, MIN_ZOOM, TILE_SIZE } from './mapCamera';
  * @property {() => import('./mapCamera').Camera} [getExpansionCamera] Where several items separate
  */
 
-export const MAX_CLUSTER_ZOOM = 16;
-const CLUSTER_RADIUS = 44;
+const MAX_CLUSTER_ZOOM = 16;
+const DEFAULT_RADIUS = 48;
+// Stations lie among the points of interest, so a view of the whole region has room for few.
+const STATION_RADIUS = 84;
 // Covers the strips of map that show around the controls, and a short drag.
 const OVERSCAN = { width: 80, height: 240 };
 
-/** @param {import('./mapItems').MapItem[]} items In order of priority */
-export function createClusterIndex(items) {
+/** @param {{ kind: string, items: import('./mapItems').MapItem[] }} group Items in order of priority */
+export function createClusterIndex({ kind, items }) {
   const supercluster = new Supercluster({
     minZoom: MIN_ZOOM,
     maxZoom: MAX_CLUSTER_ZOOM,
-    radius: CLUSTER_RADIUS,
+    radius: kind === 'station' ? STATION_RADIUS : DEFAULT_RADIUS,
     extent: TILE_SIZE,
     reduce(cluster, { itemIndex }) {
       cluster.itemIndex = Math.min(cluster.itemIndex, itemIndex);

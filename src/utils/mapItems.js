@@ -15,12 +15,11 @@ import { convertPoiToPlace, convertStopToPlace } from './placeConversion';
  * }} MapItem
  */
 
-/** In order of priority: where pins would overlap, the earlier kind keeps its pin. */
 export const layerByItemKind = {
   poi: 'pois',
   station: 'stops',
-  car: 'cars',
   bike: 'bikes',
+  car: 'cars',
   bus_stop: 'stops',
 };
 
@@ -29,7 +28,7 @@ const MAX_SUGGESTION_COUNT = 12;
 
 /**
  * @param {{ pois?: Schemas['Poi'][], stops?: Schemas['Stop'][], mobilityStations?: Schemas['MobilityStation'][] }} layers
- * @returns {{ kind: MapItem['kind'], items: MapItem[] }[]} Groups and items in order of priority
+ * @returns {{ kind: MapItem['kind'], items: MapItem[] }[]} Points of interest with an offer come first
  */
 export function groupMapItems({ pois = [], stops = [], mobilityStations = [] }) {
   const items = [

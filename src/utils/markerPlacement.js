@@ -1,13 +1,6 @@
-import { projectPosition } from './mapCamera';
-import { MAX_CLUSTER_ZOOM } from './mapClusters';
+import { groupBy } from './groupBy';
 import { sortByDistance } from './mapItems';
-import {
-  CAPTION_FONT_SIZE,
-  CAPTION_HEIGHT,
-  getMarkerDiameter,
-  MAX_CAPTION_WIDTH,
-} from './markerSize';
-import { estimateTextWidth } from './textWidth';
+import { createMarkerSpace } from './markerSpace';
 
 /**
  * @typedef {import('./mapClusters').Cluster & {
@@ -17,98 +10,93 @@ import { estimateTextWidth } from './textWidth';
  * }} PlacedMarker
  */
 
-export const MAX_MARKER_COUNT = 140;
-/** Bus stops outnumber everything else, so they appear late, and as mini pins at first. */
-const BUS_STOP_MIN_ZOOM = { miniPin: 11, pin: 13.5, caption: 15 };
+const MAX_CLUSTER_COUNT = 140;
+
+/** A lower `rank` is placed first. Landmarks get their captions before any other kind gets a pin. */
+const ruleByItemKind = {
+  station: { rank: 0, isLandmark: true, minZoom: {} },
+  poi: { rank: 1, isLandmark: true, minZoom: {} },
+  car: { rank: 2, isLandmark: false, minZoom: { pin: 11.5, caption: 15 } },
+  bike: { rank: 3, isLandmark: false, minZoom: { pin: 11.5, caption: 15 } },
+  bus_stop: { rank: 4, isLandmark: false, minZoom: { miniPin: 11, pin: 13.5, caption: 15 } },
+};
 
 /**
- * Chooses the markers of a viewport so that none overlap. In order of priority, a cluster gets a
- * pin if there is room, else a mini pin, else nothing until the visitor zooms in.
+ * Chooses the markers of a viewport so that none overlap. An item whose pin has no room at its own
+ * position gets a mini pin beside the pin that is there.
  *
- * @param {import('./mapClusters').Cluster[][]} clusterGroups In order of priority
+ * @param {{ kind: string, clusterIndex: ReturnType<typeof import('./mapClusters').createClusterIndex> }[]} groups
  * @param {object} options
- * @param {import('./mapCamera').Camera} options.camera
+ * @param {import('./mapCamera').Viewport} options.viewport
  * @param {import('./mapItems').MapItem} [options.selectedItem] Always gets a pin and a caption
  * @param {(item: import('./mapItems').MapItem) => string} options.getCaption
  * @returns {PlacedMarker[]}
  */
-export function placeMarkers(
-  clusterGroups,
-  { camera: { center, zoom }, selectedItem, getCaption },
-) {
-  const area = createOccupiedArea(zoom);
-  const allowsDetail = ({ item }, detail) =>
-    item.kind !== 'bus_stop' || clusterGroups.length === 1 || zoom >= BUS_STOP_MIN_ZOOM[detail];
-  // Zooming in further would not separate what still overlaps here.
-  const allowsOverlap = zoom > MAX_CLUSTER_ZOOM + 1;
+export function placeMarkers(groups, { viewport, selectedItem, getCaption }) {
+  const space = createMarkerSpace(viewport, getCaption);
+  // The minimum zoom levels only keep other kinds from crowding out the points of interest.
+  const hasPois = groups.some(({ kind }) => kind === 'poi');
+  const allowsDetail = (cluster, detail) =>
+    !hasPois || viewport.zoom >= (getRule(cluster).minZoom[detail] ?? 0);
 
-  const selectedMarkers = selectedItem ? [createSelectedMarker(selectedItem, getCaption)] : [];
-  for (const marker of selectedMarkers) {
-    area.reserveCircle(marker);
-    area.reserveCaption(marker);
-  }
-
-  const clusters = clusterGroups
-    .flatMap((group) => sortByDistance(group, center))
+  const selectedPins = selectedItem
+    ? [placeSelectedPin(space, selectedItem, getCaption(selectedItem))]
+    : [];
+  const clusters = groups
+    .flatMap(({ clusterIndex }) => clusterIndex.listClusters(viewport))
     .filter(({ item, count }) => count > 1 || item.id !== selectedItem?.id)
-    .filter((cluster) => allowsDetail(cluster, 'miniPin'))
-    .slice(0, MAX_MARKER_COUNT - selectedMarkers.length);
+    .filter((cluster) => allowsDetail(cluster, 'miniPin'));
+  const nearestClusters = sortByDistance(clusters, viewport.center).slice(0, MAX_CLUSTER_COUNT);
 
+  const tiers = groupBy(
+    nearestClusters.sort(compareByPriority),
+    (cluster) => getRule(cluster).isLandmark,
+  );
+  return [...selectedPins, ...tiers.flatMap(({ items }) => placeTier(space, items, allowsDetail))];
+}
+
+/** Places pins, then their captions, then mini pins for the clusters that remain. */
+function placeTier(space, clusters, allowsDetail) {
   const pins = [];
-  const miniPins = [];
+  const remainingClusters = [];
   for (const cluster of clusters) {
-    const pin = { ...cluster, variant: cluster.count > 1 ? 'cluster' : 'pin' };
-    if (allowsDetail(pin, 'pin') && (area.reserveCircle(pin) || allowsOverlap)) pins.push(pin);
-    else miniPins.push({ ...cluster, variant: 'miniPin' });
+    const pin = allowsDetail(cluster, 'pin') && placePin(space, cluster);
+    if (pin) pins.push(pin);
+    else remainingClusters.push(cluster);
   }
 
   const captionedPins = pins.map((pin) => {
-    const captionedPin = { ...pin, caption: getCaption(pin.item) };
-    const isShortEnough = estimateCaptionWidth(captionedPin.caption) <= MAX_CAPTION_WIDTH;
-    const hasCaption =
-      isShortEnough && allowsDetail(pin, 'caption') && area.reserveCaption(captionedPin);
-    return hasCaption ? captionedPin : pin;
+    const isNamed = allowsDetail(pin, 'caption') && (pin.count === 1 || pin.item.kind === 'poi');
+    return (isNamed && space.placeCaption(pin)) || pin;
   });
-  return [...selectedMarkers, ...captionedPins, ...miniPins.filter(area.reserveCircle)];
+  const miniPins = remainingClusters
+    .map((cluster) => space.placeNearby({ ...cluster, variant: 'miniPin' }))
+    .filter(Boolean);
+  return [...captionedPins, ...miniPins];
 }
 
-function estimateCaptionWidth(caption) {
-  return estimateTextWidth(caption, CAPTION_FONT_SIZE);
+function getRule({ item }) {
+  return ruleByItemKind[item.kind];
 }
 
-function createSelectedMarker(item, getCaption) {
-  const { lat, lng } = item;
-  return { item, count: 1, lat, lng, variant: 'pin', caption: getCaption(item), isSelected: true };
+/** The order does not depend on the camera, so a drag does not rearrange the markers. */
+function compareByPriority(first, second) {
+  return (
+    getRule(first).rank - getRule(second).rank ||
+    second.count - first.count ||
+    first.lat - second.lat
+  );
 }
 
-/** Each `reserve` function takes a marker's space and returns true, unless that space is taken. */
-function createOccupiedArea(zoom) {
-  const boxes = [];
+/** Several items have no one position, so their pin can give way. */
+function placePin(space, cluster) {
+  if (cluster.count > 1) return space.placeNearby({ ...cluster, variant: 'cluster' });
+  return space.placeExactly({ ...cluster, variant: 'pin' });
+}
 
-  function reserveBox(box) {
-    const isFree = boxes.every(
-      ({ x, y, width, height }) =>
-        Math.abs(x - box.x) >= (width + box.width) / 2 ||
-        Math.abs(y - box.y) >= (height + box.height) / 2,
-    );
-    if (isFree) boxes.push(box);
-    return isFree;
-  }
-
-  return {
-    reserveCircle(marker) {
-      const diameter = getMarkerDiameter(marker);
-      return reserveBox({ ...projectPosition(marker, zoom), width: diameter, height: diameter });
-    },
-
-    reserveCaption(marker) {
-      const { x, y } = projectPosition(marker, zoom);
-      return reserveBox({
-        x,
-        y: y + (getMarkerDiameter(marker) + CAPTION_HEIGHT) / 2 + 1,
-        width: estimateCaptionWidth(marker.caption),
-        height: CAPTION_HEIGHT,
-      });
-    },
-  };
+function placeSelectedPin(space, item, caption) {
+  const pin = { item, count: 1, lat: item.lat, lng: item.lng, variant: 'pin', isSelected: true };
+  space.placeExactly(pin);
+  space.placeCaption(pin);
+  return { ...pin, caption };
 }

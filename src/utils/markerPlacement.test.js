@@ -23,26 +23,28 @@ function generateStops(stopCount, seed) {
   );
 }
 
-function createIndexes(layers) {
-  return groupMapItems(layers).map(({ items }) => createClusterIndex(items));
+function createGroups(layers) {
+  return groupMapItems(layers).map((group) => ({
+    ...group,
+    clusterIndex: createClusterIndex(group),
+  }));
 }
 
-function listMarkers(indexes, { zoom, center = CENTER, selectedItem }) {
-  const camera = getViewport({ center, zoom }, LARGE_PHONE_SIZE);
-  const clusterGroups = indexes.map((index) => index.listClusters(camera));
-  return placeMarkers(clusterGroups, { camera, selectedItem, getCaption: ({ name }) => name.en });
+function listMarkers(groups, { zoom, center = CENTER, selectedItem }) {
+  const viewport = getViewport({ center, zoom }, LARGE_PHONE_SIZE);
+  return placeMarkers(groups, { viewport, selectedItem, getCaption: ({ name }) => name.en });
 }
 
 const describeMarkers = (markers) => markers.map(({ item, variant }) => `${item.kind} ${variant}`);
 
 test('5,365 stops give at most 150 markers at any zoom', () => {
   const stops = generateStops(5_365, 20_270_501);
-  const indexes = createIndexes({ stops });
+  const groups = createGroups({ stops });
 
   const markerCounts = [];
   for (let zoom = MIN_ZOOM; zoom <= MAX_ZOOM; zoom += 0.5) {
     for (const center of stops.slice(0, 10)) {
-      markerCounts.push(listMarkers(indexes, { zoom, center }).length);
+      markerCounts.push(listMarkers(groups, { zoom, center }).length);
     }
   }
 
@@ -53,7 +55,7 @@ test('5,365 stops give at most 150 markers at any zoom', () => {
 test('stops at one position give at most 150 markers at the closest zoom', () => {
   const stops = Array.from({ length: 500 }, (_, index) => createStop(`stop ${index}`, CENTER));
 
-  const markers = listMarkers(createIndexes({ stops }), { zoom: MAX_ZOOM });
+  const markers = listMarkers(createGroups({ stops }), { zoom: MAX_ZOOM });
 
   expect(markers.length).toBeLessThanOrEqual(150);
 });
@@ -65,27 +67,38 @@ test.each([
 ])('at zoom %d, a point of interest and a bus stop give %j', (zoom, expected) => {
   const stop = createStop('stop', { ...CENTER, lat: CENTER.lat + 0.02 });
 
-  const markers = listMarkers(createIndexes({ pois: [pois.ticket], stops: [stop] }), { zoom });
+  const markers = listMarkers(createGroups({ pois: [pois.ticket], stops: [stop] }), { zoom });
 
   expect(describeMarkers(markers)).toEqual(expected);
 });
 
 test.each([
-  [12, ['poi pin']],
+  [10, ['poi pin', 'bike miniPin']],
   [14, ['poi pin', 'bike miniPin']],
   [15, ['poi pin', 'bike pin']],
 ])('at zoom %d, a point of interest and a bike station 200 m away give %j', (zoom, expected) => {
   const station = { ...mobilityStations.bike, ...CENTER, lng: CENTER.lng + 0.0022 };
-  const indexes = createIndexes({ pois: [pois.ticket], mobilityStations: [station] });
+  const groups = createGroups({ pois: [pois.ticket], mobilityStations: [station] });
 
-  expect(describeMarkers(listMarkers(indexes, { zoom }))).toEqual(expected);
+  expect(describeMarkers(listMarkers(groups, { zoom }))).toEqual(expected);
+});
+
+test('items of different kinds at one position all get a marker', () => {
+  const groups = createGroups({
+    stops: [{ ...createStop('station', CENTER), modes: ['train'] }],
+    mobilityStations: Object.values(mobilityStations).map((station) => ({ ...station, ...CENTER })),
+  });
+
+  const markers = listMarkers(groups, { zoom: 14 });
+
+  expect(describeMarkers(markers)).toEqual(['station pin', 'car miniPin', 'bike miniPin']);
 });
 
 test('the selected item keeps a captioned pin inside a cluster', () => {
   const stops = generateStops(100, 1);
   const selectedItem = convertStopToPlace(stops[50]);
 
-  const markers = listMarkers(createIndexes({ stops }), { zoom: MIN_ZOOM, selectedItem });
+  const markers = listMarkers(createGroups({ stops }), { zoom: MIN_ZOOM, selectedItem });
 
   expect(markers[0]).toMatchObject({ variant: 'pin', caption: 'stop 50', isSelected: true });
 });

@@ -61,7 +61,7 @@ export function MapMarkers({ markers, toScreenPoint, onPress }) {
         style={[
           styles.marker,
           { left: x - size / 2, top: y - size / 2, width: size, height: size },
-          { zIndex: getMarkerDiameter(marker) },
+          marker.variant === 'currentLocation' && styles.passive,
         ]}
       >
         <View aria-hidden style={styles.markerContent}>
@@ -75,5 +75,6 @@ export function MapMarkers({ markers, toScreenPoint, onPress }) {
 const styles = StyleSheet.create({
   label: { position: 'absolute', width: LABEL_WIDTH, fontSize: 11, pointerEvents: 'none' },
   marker: { position: 'absolute', alignItems: 'center' },
+  passive: { pointerEvents: 'none' },
   markerContent: { width: 'max-content', pointerEvents: 'none' },
 });

@@ -12,13 +12,14 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
 const HALO_WIDTH = 8;
+const MINI_PIN_FRAME_SIZE = 24;
 const MAX_DISPLAYED_COUNT = 99;
 
 /** Returns the side of the square around a marker's circle, which is also its touch target. */
 export function getMarkerFrameSize(marker) {
-  const sizeWithHalo = getMarkerDiameter(marker) + 2 * HALO_WIDTH;
   // A mini pin with a full touch target would take the taps of the pins beside it.
-  return marker.isSelected || marker.variant === 'miniPin' ? sizeWithHalo : sizes.touchTarget;
+  if (marker.variant === 'miniPin') return MINI_PIN_FRAME_SIZE;
+  return marker.isSelected ? getMarkerDiameter(marker) + 2 * HALO_WIDTH : sizes.touchTarget;
 }
 
 /** Returns the centre of a marker's circle, as fractions of the whole view. */

@@ -15,6 +15,8 @@ import { useDependencies } from '../../context/DependenciesContext';
 import { useMapLayers } from '../../hooks/useMapLayers';
 import { useSettingsStore } from '../../hooks/useStores';
 
+const ESTIMATED_SHEET_HEIGHT = 200;
+
 export function MapScreen() {
   const { MapView } = useDependencies();
   const insets = useSafeAreaInsets();
@@ -22,7 +24,7 @@ export function MapScreen() {
   const hasPoiLayer = useSettingsStore((state) => state.mapLayers.pois);
   const map = useMapInteraction();
   const [isListOpen, setIsListOpen] = useState(false);
-  const [sheetHeight, setSheetHeight] = useState(0);
+  const [sheetHeight, setSheetHeight] = useState(ESTIMATED_SHEET_HEIGHT);
 
   const { groups } = layers;
   const { viewport, position, selectedItemId } = map;

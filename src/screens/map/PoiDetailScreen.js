@@ -1,16 +1,16 @@
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { FavouriteButton } from './FavouriteButton';
 import { NearestStopRow } from './poiDetail/NearestStopRow';
 import { OfferRow } from './poiDetail/OfferRow';
 import { OpeningHoursRow } from './poiDetail/OpeningHoursRow';
-import { PhotoPager } from './poiDetail/PhotoPager';
+import { PhotoPager, usePhotoSize } from './poiDetail/PhotoPager';
 import { PoiFooter } from './poiDetail/PoiFooter';
+import { PoiHeader } from './poiDetail/PoiHeader';
 import { PoiPlaceholder } from './poiDetail/PoiPlaceholder';
 import { StatusBarScrim } from './StatusBarScrim';
 import { AppText } from '../../components/AppText';
 import { Caption } from '../../components/Caption';
-import { FloatingHeader } from '../../components/FloatingHeader';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { useLocale } from '../../context/useLocale';
@@ -19,24 +19,31 @@ import { useToday } from '../../hooks/useToday';
 import { colors } from '../../styles/colors';
 import { spacing } from '../../styles/spacing';
 import { joinParts } from '../../utils/joinParts';
-import { convertPoiToPlace } from '../../utils/placeConversion';
 import { getPoiOffer } from '../../utils/poiOffer';
 import { OfflineBanner } from '../shared/OfflineBanner';
+
+const MIN_VISIBLE_PHOTO_HEIGHT = 120;
 
 export function PoiDetailScreen({ route }) {
   const { t, localize, getSignName } = useLocale();
   const query = usePoi(route.params.poiId);
   const today = useToday();
+  const photoSize = usePhotoSize();
+  const [isPhotoVisible, setIsPhotoVisible] = useState(true);
   const poi = query.data;
   if (!poi || query.error?.code === 'not_found') return <PoiPlaceholder query={query} />;
 
   const offer = getPoiOffer(poi, today);
   const signName = getSignName(poi.name);
 
+  function handleScroll({ nativeEvent: { contentOffset } }) {
+    setIsPhotoVisible(photoSize.height - contentOffset.y > MIN_VISIBLE_PHOTO_HEIGHT);
+  }
+
   return (
     <Screen isFullBleed>
-      <FloatingHeader action={<FavouriteButton place={convertPoiToPlace(poi)} />} />
-      <ScrollView tabIndex={0}>
+      <PoiHeader poi={poi} isOverPhoto={isPhotoVisible} />
+      <ScrollView tabIndex={0} scrollEventThrottle={16} onScroll={handleScroll}>
         <PhotoPager poi={poi} />
         <View style={styles.content}>
           <View style={styles.titles}>

@@ -40,6 +40,23 @@ test("the nearest stop's next departure is not a cancelled one", async () => {
   expect(await screen.findByText(/^Next 9:56/)).toBeOnTheScreen();
 });
 
+test('"Route here" opens Plan with the place as its destination', async () => {
+  await openPoiDetail(pois.info);
+
+  await pressButton('Route here');
+
+  expect(await screen.findByRole('button', { name: /^To, Jogasaki Coast/ })).toBeOnTheScreen();
+});
+
+test('"Buy ticket" starts a checkout of the place, after sign-in for a guest', async () => {
+  await openPoiDetail(pois.ticket);
+
+  await pressButton('Buy ticket');
+
+  expect(screen.getByText('After signing in')).toBeOnTheScreen();
+  expect(screen.getByText(/Shimoda Aquarium/)).toBeOnTheScreen();
+});
+
 test('a star is remembered after a restart', async () => {
   const fixture = await openPoiDetail(pois.info);
   await pressButton('Add to favourites');

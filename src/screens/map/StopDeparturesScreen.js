@@ -27,12 +27,13 @@ export function StopDeparturesScreen({ route }) {
   const place = query.data && convertStopToPlace(query.data.stop);
 
   const ageKey = ageSec < JUST_NOW_MAX_AGE_SEC ? 'departures.updatedNow' : 'departures.updatedAgo';
+  const freshness = isLive ? t(ageKey, { ageSec }) : t('departures.notLive');
 
   return (
     <Screen>
       <ScreenHeader
         title={place ? localize(place.name) : t('departures.title')}
-        subtitle={place && joinParts(getSignName(place.name), isLive && t(ageKey, { ageSec }))}
+        subtitle={place && joinParts(getSignName(place.name), freshness)}
         action={place && <FavouriteButton place={place} />}
       />
       <ScreenContent refreshControl={<PullToRefresh onRefresh={query.refetch} />}>

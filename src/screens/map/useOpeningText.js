@@ -6,7 +6,7 @@ import { countDaysBetween, formatTimeOfDay, getTokyoDate } from '../../utils/tok
 
 /** Returns whether a point of interest is open now, as a label and its colour. */
 export function useOpeningText(poi) {
-  const { t, formatDate } = useLocale();
+  const { t, localize, formatDate } = useLocale();
   const nowMs = useServerClock();
   const status = getOpeningStatus(poi, nowMs);
 
@@ -30,6 +30,9 @@ export function useOpeningText(poi) {
     case 'closed':
       return { label: t('openingHours.closedToday'), color: colors.warning };
     case 'noFixedHours':
-      return { label: t('openingHours.noFixedHours'), color: colors.foregroundSecondary };
+      return {
+        label: localize(poi.hours) || t('openingHours.noFixedHours'),
+        color: colors.foregroundSecondary,
+      };
   }
 }

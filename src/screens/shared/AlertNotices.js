@@ -15,7 +15,7 @@ import { selectAlerts } from '../../utils/alertSelection';
  */
 export function AlertNotices({ alertIds = [], noticePeriod, style }) {
   const { localize } = useLocale();
-  const alerts = selectAlerts(useAlerts().data ?? [], alertIds, noticePeriod);
+  const alerts = selectAlerts(useAlerts(alertIds), alertIds, noticePeriod);
   const [openAlertId, setOpenAlertId] = useState(null);
   if (alerts.length === 0) return null;
 

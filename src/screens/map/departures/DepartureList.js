@@ -3,13 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { DepartureRows } from './DepartureRows';
 import { Caption } from '../../../components/Caption';
 import { EmptyState } from '../../../components/EmptyState';
-import { Notice } from '../../../components/Notice';
+import { ErrorNotice } from '../../../components/ErrorNotice';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { useLocale } from '../../../context/useLocale';
 import { useConnectivity } from '../../../hooks/useConnectivity';
 import { colors } from '../../../styles/colors';
 import { spacing } from '../../../styles/spacing';
-import { getErrorMessage } from '../../../utils/apiError';
 import { getDepartureDate, getExpectedTimeMs } from '../../../utils/departures';
 import { groupBy } from '../../../utils/groupBy';
 import { joinParts } from '../../../utils/joinParts';
@@ -36,14 +35,8 @@ export function DepartureList({ query, departures, isLive, nowMs }) {
 
   return (
     <>
-      <OfflineBanner savedAt={query.dataUpdatedAt} message={t('departures.notLive')} />
-      {!isLive && !isOffline && (
-        <Notice
-          icon="time"
-          title={t('departures.notLive')}
-          message={query.error ? getErrorMessage(query.error, t) : undefined}
-        />
-      )}
+      <OfflineBanner savedAt={query.dataUpdatedAt} />
+      {!isLive && !isOffline && <ErrorNotice error={query.error} onPress={() => query.refetch()} />}
       <AlertNotices alertIds={alertIds} noticePeriod={noticePeriod} />
       {groupBy(departures, getDepartureDate).map(({ key: date, items }) => (
         <View key={date} style={styles.section}>

@@ -8,8 +8,8 @@ import { getDepartureKey } from '../../../utils/departures';
 import { estimateTextWidth } from '../../../utils/textWidth';
 
 const BADGE_FONT_SIZE = 13;
-const BADGE_ICON_AND_PADDING_WIDTH = 42;
-const MAX_BADGE_WINDOW_FRACTION = 0.25;
+const BADGE_ICON_AND_PADDING_WIDTH = 46;
+const MAX_BADGE_WINDOW_FRACTION = 0.26;
 
 /** Rows whose line badges share a column, or sit above the headsigns when a column would not fit. */
 export function DepartureRows({ departures, ...rowProps }) {

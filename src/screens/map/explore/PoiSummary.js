@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 
 import { SummaryHeader } from './SummaryHeader';
 import { Button } from '../../../components/Button';
@@ -14,16 +15,23 @@ import { ButtonRow } from '../ButtonRow';
 import { RouteHereButton } from '../RouteHereButton';
 import { useOpeningText } from '../useOpeningText';
 
+const NARROW_WINDOW_WIDTH = 375;
+
 export function PoiSummary({ item, onClose }) {
   const { poi } = item;
   const { t } = useLocale();
   const navigation = useNavigation();
   const opening = useOpeningText(poi);
   const offer = getPoiOffer(poi, useToday());
+  const thumbnailSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 52 : 88;
 
   return (
     <>
-      <SummaryHeader item={item} picture={<PoiThumbnail poi={poi} size={88} />} onClose={onClose}>
+      <SummaryHeader
+        item={item}
+        picture={<PoiThumbnail poi={poi} size={thumbnailSize} />}
+        onClose={onClose}
+      >
         <Row canWrap gap={6}>
           <Tag {...opening} />
           {offer === 'ticket' && <Tag icon="ticket" label={formatYen(poi.ticketPriceJpy)} />}

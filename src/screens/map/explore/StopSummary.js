@@ -15,7 +15,8 @@ import { ButtonRow } from '../ButtonRow';
 import { DepartureRows } from '../departures/DepartureRows';
 import { RouteHereButton } from '../RouteHereButton';
 
-const TALL_WINDOW_HEIGHT = 700;
+/** The window height from which each row fits, with the buttons still in view. */
+const MIN_WINDOW_HEIGHT_BY_ROW = [0, 660, 780];
 
 export function StopSummary({ item, onClose }) {
   const { t } = useLocale();
@@ -39,7 +40,8 @@ export function StopSummary({ item, onClose }) {
 function NextDepartures({ stopId }) {
   const { t, localize } = useLocale();
   const { query, departures, isLive, nowMs } = useDepartures(stopId);
-  const rowCount = useWindowDimensions().height >= TALL_WINDOW_HEIGHT ? 3 : 2;
+  const { height } = useWindowDimensions();
+  const rowCount = MIN_WINDOW_HEIGHT_BY_ROW.filter((minHeight) => height >= minHeight).length;
 
   if (query.isLoadingError)
     return <ErrorNotice error={query.error} onPress={() => query.refetch()} />;
@@ -57,7 +59,7 @@ function NextDepartures({ stopId }) {
   return (
     <View>
       <DepartureRows departures={departures.slice(0, rowCount)} nowMs={nowMs} isSummary />
-      <Caption color={colors.foregroundTertiary} numberOfLines={1}>
+      <Caption color={colors.foregroundTertiary}>
         {joinParts(!isLive && t('departures.notLive'), localize(query.data.attribution))}
       </Caption>
     </View>

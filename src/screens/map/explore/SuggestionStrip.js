@@ -13,7 +13,7 @@ import { listSuggestedItems } from '../../../utils/mapItems';
 import { PoiThumbnail } from '../../shared/PoiThumbnail';
 import { useOpeningText } from '../useOpeningText';
 
-const CARD_SIZE = { width: 264, height: 80 };
+const CARD_SIZE = { width: 280, height: 80 };
 const THUMBNAIL_SIZE = 62;
 // The cards have a fixed height. The list view shows the same places at any text size.
 const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.25 };

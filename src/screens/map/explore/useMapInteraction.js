@@ -4,7 +4,7 @@ import { REGION_BOUNDS } from '../../../config/region';
 import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
 import { fitCamera } from '../../../utils/mapCamera';
 
-const NEIGHBOURHOOD_ZOOM = 14;
+const NEIGHBOURHOOD_ZOOM = 14.5;
 
 /** The Map tab's camera and selection, and the actions that change them. */
 export function useMapInteraction() {

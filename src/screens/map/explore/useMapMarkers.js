@@ -13,9 +13,8 @@ export function useMapMarkers({ groups, viewport, selectedItem, position }) {
 
   return useMemo(() => {
     if (!viewport) return [];
-    const clusterGroups = groups.map(({ clusterIndex }) => clusterIndex.listClusters(viewport));
-    const markers = placeMarkers(clusterGroups, {
-      camera: viewport,
+    const markers = placeMarkers(groups, {
+      viewport,
       selectedItem,
       getCaption: (item) => locale.localize(item.name),
     }).map((placedMarker) => createItemMarker(placedMarker, locale));

@@ -85,9 +85,9 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1 },
   codeBox: {
-    padding: spacing.large,
+    padding: spacing.medium,
     borderRadius: radii.field,
     backgroundColor: colors.background,
   },
-  code: { letterSpacing: 1 },
+  code: { fontSize: 22, letterSpacing: 1 },
 });

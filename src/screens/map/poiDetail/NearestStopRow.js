@@ -17,6 +17,7 @@ export function NearestStopRow({ stop, walkMin }) {
   const place = convertStopToPlace(stop);
   const { icon, color } = getMapItemAppearance(place);
   const nextDeparture = departures.find(({ cancelled }) => !cancelled);
+  const notLiveLine = isLive ? '' : `\n${t('departures.notLive')}`;
 
   function describeNextAndLast() {
     const { lastDepartureTime } = query.data;
@@ -36,11 +37,7 @@ export function NearestStopRow({ stop, walkMin }) {
       iconColor={color}
       overline={joinParts(t(`map.kinds.${place.kind}`), t('poi.walk', { minutes: walkMin }))}
       title={joinParts(localize(stop.name), getSignName(stop.name))}
-      subtitle={
-        nextDeparture
-          ? joinParts(describeNextAndLast(), !isLive && t('departures.notLive'))
-          : t('poi.seeDepartures')
-      }
+      subtitle={nextDeparture ? describeNextAndLast() + notLiveLine : t('poi.seeDepartures')}
       onPress={() => navigation.navigate('StopDepartures', { stopId: stop.id })}
     />
   );

@@ -28,11 +28,15 @@ export function OpeningHoursRow({ poi }) {
   const opening = useOpeningText(poi);
   const [isExpanded, setIsExpanded] = useState(false);
 
+  const hoursText = localize(poi.hours);
   const rowProps = {
     icon: 'time',
     iconColor: opening.color,
     title: opening.label,
-    subtitle: joinParts(localize(poi.hours), !isPhoneOnTokyoTime(nowMs) && t('common.japanTime')),
+    subtitle: joinParts(
+      hoursText !== opening.label && hoursText,
+      !isPhoneOnTokyoTime(nowMs) && t('common.japanTime'),
+    ),
   };
   if (poi.weeklyHours.length === 0) return <ListRow {...rowProps} />;
 
