@@ -48,6 +48,8 @@ module.exports = function createAppConfig() {
         monochromeImage: './assets/monochrome-icon.png',
         backgroundColor: BACKGROUND_COLOR,
       },
+      // Without it, Android may deliver a reminder minutes after its time.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
       blockedPermissions: [
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.READ_MEDIA_IMAGES',

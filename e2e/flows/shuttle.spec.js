@@ -1,4 +1,5 @@
 import { expect, expectAccessiblePage, test } from '../support/fixtures';
+import { expandRouteDetail, openItinerary, planTrip } from '../support/planSteps';
 import { chooseShuttlePlace, createBooking, openShuttleForm } from '../support/shuttleSteps';
 
 test('check 6: a pickup outside the zone blocks the booking', async ({ app }) => {
@@ -25,4 +26,21 @@ test('check 7: a third booking is refused with the limit', async ({ app }) => {
   await app.pressButton('Request shuttle');
 
   await expect(app.getText('limit of 2 shuttle bookings')).toBeVisible();
+});
+
+test('the shuttle leg from Ito to Shimoda Aquarium is booked and cancelled', async ({ app }) => {
+  await app.createSession();
+  await app.launch();
+  await planTrip(app, 'Ito', 'Shimoda Aquarium');
+  await openItinerary(app, 'Shuttle');
+  await expandRouteDetail(app);
+
+  await app.pressButton('Book shuttle');
+  await app.pressButton('Request shuttle');
+  await expect(app.getText('Confirmed', { exact: true })).toBeVisible();
+  await expectAccessiblePage(app.page);
+  await app.pressButton('Cancel booking');
+  await app.pressButton('Cancel ride');
+
+  await expect(app.getText('You cancelled this ride.')).toBeVisible();
 });

@@ -1,3 +1,5 @@
+import { selectPlace } from './planSteps';
+
 const SERVICE_TIME = '2027-05-01T11:05:00+09:00';
 
 /** Books a ride from the station to the aquarium through the API. */
@@ -30,11 +32,6 @@ export async function openShuttleForm(app) {
 
 /** @param {'pickup' | 'dropoff'} field */
 export async function chooseShuttlePlace(app, field, query) {
-  const { name } = await app.findPlace(query);
   await app.pressButton(new RegExp(`^${app.t(`shuttle.${field}`)},`));
-  await app.page.locator('input:focus').fill(query);
-  await app
-    .getButton(new RegExp(`^${name[app.language]},`))
-    .first()
-    .click();
+  await selectPlace(app, query);
 }
