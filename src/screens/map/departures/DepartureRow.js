@@ -59,10 +59,12 @@ export function DepartureRow({ departure, nowMs, badgeColumnWidth, isSummary = f
       <View style={styles.texts}>
         {badgeColumnWidth ? null : <View style={styles.stackedBadge}>{badge}</View>}
         <Row canWrap gap={6} style={styles.headsignRow}>
-          <AppText variant="bodyStrong" style={[styles.headsign, cancelled && styles.cancelled]}>
-            {localize(headsign)}
-          </AppText>
-          {hasAlert && <Icon name="warning" size={14} color={colors.warning} />}
+          <Row gap={6} style={styles.headsign}>
+            <AppText variant="bodyStrong" style={[styles.headsign, cancelled && styles.cancelled]}>
+              {localize(headsign)}
+            </AppText>
+            {hasAlert && <Icon name="warning" size={14} color={colors.warning} />}
+          </Row>
           {lastText ? <Tag label={lastText} color={colors.warning} style={styles.tag} /> : null}
         </Row>
         {details ? <Caption>{details}</Caption> : null}
