@@ -5,6 +5,7 @@ import (
 	"fmt"
 
 	"github.com/golang-migrate/migrate/v4"
+	"github.com/golang-migrate/migrate/v4/database"
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -29,7 +30,11 @@ func Migrate(pool *pgxpool.Pool) (err error) {
 	if err != nil {
 		return fmt.Errorf("prepare migrations: %w", err)
 	}
-	if err := migrator.Up(); err != nil && !errors.Is(err, migrate.ErrNoChange) {
+	err = migrator.Up()
+	if databaseError, ok := errors.AsType[database.Error](err); ok && databaseError.OrigErr != nil {
+		err = databaseError.OrigErr // The wrapper's text holds the whole migration file.
+	}
+	if err != nil && !errors.Is(err, migrate.ErrNoChange) {
 		return fmt.Errorf("apply migrations: %w", err)
 	}
 	return nil
