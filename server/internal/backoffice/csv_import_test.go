@@ -96,7 +96,9 @@ func TestConcurrentConfirmationsAddNoDuplicates(t *testing.T) {
 	client := signInAdmin(t, apitest.NewServer(t))
 	values := client.previewFile(t, stationImportPath, stationFile).getHiddenValues()
 
-	apitest.SendConcurrently(4, func(int) apitest.Response { return client.postForm(t, stationImportPath, values).Response })
+	apitest.SendConcurrently(4, func(int) apitest.Response {
+		return client.postForm(t, stationImportPath, values).Response
+	})
 
 	assert.Equal(t, len(client.listStations(t)), 2)
 }

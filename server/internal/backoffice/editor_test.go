@@ -30,7 +30,8 @@ func newProductValues(replacements form.Values) form.Values {
 func newProductFixture(t *testing.T) (client *browser, productPath string) {
 	t.Helper()
 	client = signInAdmin(t, apitest.NewServer(t))
-	return client, "/admin/products/" + testcatalogue.SaveProduct(t, client.Catalogue, testcatalogue.NewProduct()).ID.String()
+	product := testcatalogue.SaveProduct(t, client.Catalogue, testcatalogue.NewProduct())
+	return client, "/admin/products/" + product.ID.String()
 }
 
 func (b *browser) listProducts(t *testing.T) []catalogue.Product {

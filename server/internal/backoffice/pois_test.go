@@ -132,7 +132,8 @@ func TestPOIListContinuesOnNextPage(t *testing.T) {
 		pois[index].Name = locale.Text{Ja: fmt.Sprintf("第%03d展望台", index+1)}
 	}
 	assert.NoError(t, client.Catalogue.SavePOIs(t.Context(), pois))
-	nextLink := regexp.MustCompile(`rel="next" href="([^"]+)"`).FindStringSubmatch(client.getPage(t, "/admin/pois").getText())
+	firstPage := client.getPage(t, "/admin/pois")
+	nextLink := regexp.MustCompile(`rel="next" href="([^"]+)"`).FindStringSubmatch(firstPage.getText())
 
 	secondPage := client.getPage(t, nextLink[1])
 

@@ -2,7 +2,6 @@ package backoffice
 
 import (
 	"context"
-	"mime"
 	"net/http"
 	"net/url"
 	"time"
@@ -120,9 +119,10 @@ func (c *requestContext) redirect(path, flashKey string) error {
 	return nil
 }
 
+// sendCSV sends a download. fileName must need no quoting.
 func (c *requestContext) sendCSV(fileName string, content []byte) error {
 	c.writer.Header().Set("Content-Type", "text/csv; charset=utf-8")
-	c.writer.Header().Set("Content-Disposition", mime.FormatMediaType("attachment", map[string]string{"filename": fileName}))
+	c.writer.Header().Set("Content-Disposition", "attachment; filename="+fileName)
 	_, _ = c.writer.Write(content) // A write fails only if the client has disconnected.
 	return nil
 }

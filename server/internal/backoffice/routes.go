@@ -45,12 +45,12 @@ func (s *server) listRoutes() routeTable {
 		"POST /admin/bookings/{id}/no-show":   s.newProgressHandler("noShow", s.Shuttles.MarkNoShow),
 		"GET /admin/bookings/{id}/cancel":     s.showCancellation,
 		"POST /admin/bookings/{id}/cancel":    s.cancelBooking,
+		"GET /admin/vehicles":                 s.showVehicles,
 
 		"GET /admin/feedback":               s.showFeedback,
 		"POST /admin/feedback/{id}/resolve": s.newFeedbackHandler("resolved", true),
 		"POST /admin/feedback/{id}/reopen":  s.newFeedbackHandler("reopened", false),
 		"GET /admin/notices":                s.showNotices,
-		"GET /admin/vehicles":               s.showVehicles,
 		"GET /admin/feeds":                  s.showFeeds,
 		"GET /admin/audit":                  s.showAuditLog,
 

@@ -4,8 +4,6 @@ import (
 	"net/http"
 	"testing"
 
-	"golang.org/x/text/width"
-
 	"kinme.app/server/internal/backoffice/form"
 	"kinme.app/server/test/apitest"
 	"kinme.app/server/test/assert"
@@ -43,7 +41,7 @@ func TestSearchByFullWidthInvoiceNumberOpensOrder(t *testing.T) {
 	sales := apitest.NewSalesFixture(t)
 	order := sales.BuyPasses(t, "2027-05-01", 1).Order
 
-	result := signInAdmin(t, sales.Server).postForm(t, "/admin/orders", form.Values{"query": width.Widen.String("2027-000001")})
+	result := signInAdmin(t, sales.Server).postForm(t, "/admin/orders", form.Values{"query": "２０２７ー０００００１"})
 
 	assert.Equal(t, result.Header.Get("Location"), "/admin/orders/"+order.ID.String())
 }

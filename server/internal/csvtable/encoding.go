@@ -33,7 +33,7 @@ func decodeText(data []byte, encoding Encoding) (string, error) {
 	text, _, err := transform.String(unicode.BOMOverride(decoder), string(data))
 	// Some UTF-8 text is also valid Shift_JIS, and would decode to other characters without an error.
 	isMisreadUTF8 := utf8.Valid(data) && !strings.HasSuffix(string(data), text)
-	if err != nil || isMisreadUTF8 || !utf8.ValidString(text) || strings.ContainsAny(text, "\uFFFD\x00") {
+	if err != nil || isMisreadUTF8 || strings.ContainsRune(text, utf8.RuneError) {
 		return "", &FileError{Cause: cause}
 	}
 	return strings.NewReplacer("\r\r\n", "\n", "\r\n", "\n", "\r", "\n").Replace(text), nil

@@ -72,6 +72,12 @@ func TestUTF8ThatIsAlsoValidShiftJISIsRefused(t *testing.T) {
 	assert.Equal[error](t, err, &csvtable.FileError{Cause: csvtable.CauseNotShiftJIS})
 }
 
+func TestInvalidBytesAfterByteOrderMarkAreRefused(t *testing.T) {
+	_, err := csvtable.Read([]byte("\uFEFF"+encodeShiftJIS(t, cleanFile)), csvtable.UTF8, columns)
+
+	assert.Equal[error](t, err, &csvtable.FileError{Cause: csvtable.CauseNotUTF8})
+}
+
 func TestRowNumbersMatchSpreadsheet(t *testing.T) {
 	table, err := csvtable.Read([]byte("Title\n\nname,lat\n\"two\nlines\",1\n\nnext,2\n"), csvtable.UTF8, columns)
 

@@ -16,7 +16,7 @@ import (
 var (
 	// Shift_JIS stores the yen sign as a backslash. "3.700" does not match, because it is ambiguous.
 	integerPattern    = regexp.MustCompile(`^[¥\\]? ?(\d{1,9}|\d{1,3}(?:[, ]\d{3}){1,2})(?:\.00?)? ?円?$`)
-	coordinatePattern = regexp.MustCompile(`^[+-]?\d{1,3}(?:[.,]\d+)?$`)
+	coordinatePattern = regexp.MustCompile(`^[+-]?\d{1,3}(?:[.,]\d+)?(?:[Ee][+-]?\d+)?$`)
 	dateLayouts       = []string{"2006-1-2", "2006/1/2", "2006.1.2", "2006年1月2日", "20060102"}
 	dashReplacer      = strings.NewReplacer("−", "-", "‐", "-", "–", "-", "—", "-", "ー", "-")
 )

@@ -38,7 +38,7 @@ func TestIntegerRefusesAmbiguousText(t *testing.T) {
 }
 
 func TestCoordinateAcceptsUsualSpellings(t *testing.T) {
-	assertParsesTo(t, parseLatitude, 34.679, "34.679", "34,679", "３４．６７９", "+34.6790")
+	assertParsesTo(t, parseLatitude, 34.679, "34.679", "34,679", "３４．６７９", "+34.6790", "3.4679E+01")
 }
 
 func TestCoordinateRefusesOtherNumbers(t *testing.T) {

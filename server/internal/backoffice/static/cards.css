@@ -160,4 +160,7 @@ dt {
   .figures .card {
     padding: 14px 16px;
   }
+  .figures > :first-child:nth-last-child(3) {
+    grid-column: 1 / -1;
+  }
 }

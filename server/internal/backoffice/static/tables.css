@@ -30,6 +30,10 @@ thead th {
 tbody :is(th, td) {
   border-top: 1px solid var(--divider);
 }
+/* Text may break anywhere, so a long cell would otherwise squeeze its neighbours. */
+tbody td:not(.number) {
+  min-width: 8em;
+}
 tbody tr {
   position: relative;
 }
@@ -92,6 +96,7 @@ tbody tr:has(.row-link):hover {
     border-top: 1px solid var(--divider);
   }
   tbody tr > :is(th, td):nth-child(n) {
+    min-width: 0;
     padding: 0;
     border: 0;
   }

@@ -95,7 +95,9 @@
 <div class="inputs">
   <select id="input-{{.Name}}" name="{{.Name}}" aria-describedby="help-{{.Name}}" aria-invalid="{{not .Error.IsZero}}">
     <option value="">{{t "form.choose"}}</option>
-    {{range .Options}}<option value="{{.Value}}" {{if eq .Value $.GetText}}selected{{end}}>{{localize .Label}}</option>{{end}}
+    {{range .Options}}
+    <option value="{{.Value}}" {{if eq .Value $.GetText}}selected{{end}}>{{localize .Label}}</option>
+    {{end}}
   </select>
 </div>
 {{end}}

@@ -1,5 +1,7 @@
 {{define "actions"}}
-<a class="button" href="{{getSectionPath .Section}}/import/template.csv">{{template "icon" "download"}}{{t "import.template"}}</a>
+<a class="button" href="{{getSectionPath .Section}}/import/template.csv">
+  {{template "icon" "download"}}{{t "import.template"}}
+</a>
 {{end}}
 
 {{define "content"}}

@@ -7,7 +7,7 @@
     <img src="/photos/{{$id}}" alt="{{t "photos.description" (localize $.POI.Name)}}">
     <div class="actions">
       {{if eq $index 0}}<span class="tag accent">{{t "photos.cover"}}</span>{{end}}
-      {{template "confirmation" (newConfirmation "photo" (print "/admin/pois/" $.POI.ID.String "/photos/" $id.String "/delete"))}}
+      {{template "confirmation" (newConfirmation "photo" (printf "/admin/pois/%s/photos/%s/delete" $.POI.ID $id))}}
     </div>
   </li>
   {{end}}

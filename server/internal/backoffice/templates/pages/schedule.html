@@ -1,5 +1,7 @@
 {{define "actions"}}
-{{- if .Schedules}}<button class="button" data-print hidden>{{template "icon" "print"}}{{t "schedule.print"}}</button>{{end -}}
+{{- if .Schedules}}
+<button class="button" data-print hidden>{{template "icon" "print"}}{{t "schedule.print"}}</button>
+{{end -}}
 {{end}}
 
 {{define "content"}}
