@@ -2,7 +2,6 @@ package form
 
 import (
 	"strconv"
-	"strings"
 
 	"kinme.app/server/internal/geo"
 	"kinme.app/server/internal/locale"
@@ -42,11 +41,7 @@ func BindPosition(name string, target *geo.Point) *Field {
 }
 
 func bindStringInput(name string, target *string) *Input {
-	// A browser submits line breaks as CRLF, which would count twice against a length limit.
-	parse := func(text string) (string, error) {
-		return strings.TrimSpace(strings.ReplaceAll(text, "\r\n", "\n")), nil
-	}
-	return bindInput(name, target, parse, func(text string) string { return text })
+	return bindInput(name, target, parseString, func(text string) string { return text })
 }
 
 // omitZero wraps format so that the zero value gives an empty input.

@@ -7,6 +7,7 @@ import (
 	"strconv"
 	"strings"
 	"time"
+	"unicode"
 
 	"golang.org/x/text/unicode/norm"
 
@@ -24,6 +25,15 @@ var (
 // NormalizeText converts what a Japanese input method produces, such as full-width digits, to ASCII.
 func NormalizeText(text string) string {
 	return strings.TrimSpace(dashReplacer.Replace(norm.NFKC.String(text)))
+}
+
+func parseString(text string) (string, error) {
+	// NFC joins decomposed kana. It also replaces variant kanji in names, so other text is left alone.
+	if strings.ContainsFunc(text, unicode.IsMark) {
+		text = norm.NFC.String(text)
+	}
+	// A browser submits line breaks as CRLF, which would count twice against a length limit.
+	return strings.TrimSpace(strings.ReplaceAll(text, "\r\n", "\n")), nil
 }
 
 func parseInteger(text string) (int, error) {

@@ -29,6 +29,14 @@ func assertRefused[T any](t *testing.T, parse func(string) (T, error), texts ...
 
 func parseLatitude(text string) (float64, error) { return parseCoordinate(text, 90) }
 
+func TestStringJoinsDecomposedKana(t *testing.T) {
+	assertParsesTo(t, parseString, "バス", "ハ\u3099ス")
+}
+
+func TestStringKeepsVariantKanji(t *testing.T) {
+	assertParsesTo(t, parseString, "\uFA19社", "\uFA19社")
+}
+
 func TestIntegerAcceptsUsualSpellings(t *testing.T) {
 	assertParsesTo(t, parseInteger, 3700, "3700", " 3,700 ", "３７００", "￥３，７００", `\3,700`, "3,700円", "3700.00", "3 700")
 }

@@ -98,6 +98,9 @@ h2 {
   font-size: 1.125rem;
   line-height: 1.35;
 }
+:is(h1, h2):lang(ja) {
+  word-break: auto-phrase;
+}
 :is(h1, h2):lang(en) {
   letter-spacing: -0.025em;
 }

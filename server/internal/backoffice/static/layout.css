@@ -61,7 +61,7 @@ main:has(> .narrow) > * {
   margin-bottom: 8px;
 }
 .page-title {
-  flex: 1 1 200px;
+  flex: 1 1 130px;
 }
 .page-title p {
   margin-top: 4px;

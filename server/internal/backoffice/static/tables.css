@@ -5,7 +5,7 @@ table {
 }
 table.card,
 .table-card {
-  overflow: hidden;
+  overflow: auto;
   padding: 0;
 }
 .table-card > :is(header, p) {
@@ -72,7 +72,7 @@ tbody tr:has(.row-link):hover {
 }
 
 /* On a narrow screen each row becomes a block: its heading first, then its cells. */
-@media screen and (width <= 700px), screen and (900px < width <= 1050px) {
+@media screen and (width <= 820px), screen and (900px < width <= 1120px) {
   table,
   tbody {
     display: block;
