@@ -32,7 +32,9 @@ export function ReminderRow({ title, subtitle, reminder, onEnable, ...rowProps }
         subtitle={hasPassed ? t('reminders.passed') : subtitle}
         trailing={
           <Switch
-            aria-label={title}
+            accessible
+            // Unlike View, React Native's Switch does not translate `aria-label`.
+            accessibilityLabel={title}
             value={isEnabled && !hasPassed}
             disabled={hasPassed}
             onValueChange={setEnabled}

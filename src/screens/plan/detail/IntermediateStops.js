@@ -19,7 +19,7 @@ export function IntermediateStops({ leg: { mode, intermediateStops: stops }, acc
 
   return (
     <View>
-      <Row canWrap isSpread style={styles.summary}>
+      <Row isSpread style={styles.summary}>
         {stops.length === 0 ? (
           <Caption>{label}</Caption>
         ) : (
@@ -28,7 +28,7 @@ export function IntermediateStops({ leg: { mode, intermediateStops: stops }, acc
             aria-expanded={isExpanded}
             onPress={() => setIsExpanded(!isExpanded)}
           >
-            <Row gap={spacing.tiny} style={styles.summary}>
+            <Row gap={spacing.tiny} style={styles.toggle}>
               <Caption>{label}</Caption>
               <Icon
                 name={isExpanded ? 'chevron-up' : 'chevron-down'}
@@ -60,7 +60,9 @@ function StopRow({ stop: { name, arrive, realtimeDelaySec, approximate } }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { minHeight: sizes.touchTarget, rowGap: 0 },
+  // An accessory that does not fit goes above the toggle, which stays next to its stops.
+  summary: { minHeight: sizes.touchTarget, flexWrap: 'wrap-reverse', alignContent: 'center' },
+  toggle: { minHeight: sizes.touchTarget },
   stop: { alignItems: 'flex-start', paddingVertical: spacing.tiny },
   names: { flex: 1, rowGap: 0 },
 });

@@ -58,7 +58,8 @@ function PassAction({ leg, itinerary }) {
   const { t } = locale;
   const passes = useTicketStore((state) => state.passes);
   const { getLegAdvice, openCheckout } = usePassAdvice(itinerary);
-  if (getLegCoverage(leg, passes) === 'covered') return <Tag {...getCoveredTag(t)} />;
+  if (getLegCoverage(leg, passes) === 'covered')
+    return <Tag {...getCoveredTag(t)} style={styles.coveredTag} />;
   if (leg.coveringProductIds.length === 0) return <Caption>{t('routeDetail.noPass')}</Caption>;
 
   const advice = getLegAdvice(leg);
@@ -75,5 +76,6 @@ function PassAction({ leg, itinerary }) {
 
 const styles = StyleSheet.create({
   facts: { gap: 6, paddingTop: 6 },
+  coveredTag: { marginVertical: 6 },
   headsign: { flexShrink: 1 },
 });

@@ -1,9 +1,7 @@
-import { ScrollView, StyleSheet } from 'react-native';
-
 import { Chip } from '../../../components/Chip';
 import { useLocale } from '../../../context/useLocale';
 import { usePlaceStore } from '../../../hooks/useStores';
-import { spacing } from '../../../styles/spacing';
+import { ChipStrip } from '../ChipStrip';
 
 export function FavouriteChips({ onPress }) {
   const { t, localize } = useLocale();
@@ -11,12 +9,7 @@ export function FavouriteChips({ onPress }) {
   if (favouritePlaces.length === 0) return null;
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipStrip>
       {favouritePlaces.map((place) => (
         <Chip
           key={place.id}
@@ -26,11 +19,6 @@ export function FavouriteChips({ onPress }) {
           onPress={() => onPress(place)}
         />
       ))}
-    </ScrollView>
+    </ChipStrip>
   );
 }
-
-const styles = StyleSheet.create({
-  strip: { marginHorizontal: -spacing.screen },
-  chips: { gap: spacing.small, paddingHorizontal: spacing.screen },
-});

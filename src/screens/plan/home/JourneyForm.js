@@ -6,13 +6,13 @@ import { SearchTimeChip } from './SearchTimeChip';
 import { useFindRoutes } from './useFindRoutes';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
-import { Row } from '../../../components/Row';
 import { useLocale } from '../../../context/useLocale';
 import { useConnectivity } from '../../../hooks/useConnectivity';
 import { usePlanStore } from '../../../hooks/useStores';
 import { useUsableProductIds } from '../../../hooks/useUsableProductIds';
 import { spacing } from '../../../styles/spacing';
 import { OfflineBanner } from '../../shared/OfflineBanner';
+import { ChipStrip } from '../ChipStrip';
 import { LocationProblemNotice } from '../LocationProblemNotice';
 
 export function JourneyForm() {
@@ -30,7 +30,7 @@ export function JourneyForm() {
   return (
     <View style={styles.form}>
       <PlaceFields />
-      <Row canWrap>
+      <ChipStrip>
         <SearchTimeChip />
         {hasUsablePass && (
           <Chip
@@ -41,7 +41,7 @@ export function JourneyForm() {
             onPress={() => setPassOnly(!isPassOnly)}
           />
         )}
-      </Row>
+      </ChipStrip>
       <LocationProblemNotice problem={locationProblem} />
       <OfflineBanner message={t('plan.needsConnection')} />
       <Button

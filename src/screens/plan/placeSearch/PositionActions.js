@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Chip } from '../../../components/Chip';
-import { Row } from '../../../components/Row';
 import { useLocale } from '../../../context/useLocale';
 import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
 import { createPositionPlace } from '../../../utils/positionPlace';
+import { ChipStrip } from '../ChipStrip';
 import { LocationProblemNotice } from '../LocationProblemNotice';
 import { useSelectPlace } from '../useSelectPlace';
 
@@ -25,7 +25,7 @@ export function PositionActions({ field }) {
 
   return (
     <>
-      <Row canWrap>
+      <ChipStrip>
         <Chip
           isSelected
           icon="navigate"
@@ -40,7 +40,7 @@ export function PositionActions({ field }) {
           label={t('places.chooseOnMap')}
           onPress={() => navigation.navigate('ChooseOnMap', { field })}
         />
-      </Row>
+      </ChipStrip>
       <LocationProblemNotice problem={problem} />
     </>
   );
