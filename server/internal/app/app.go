@@ -7,7 +7,6 @@ import (
 	"net/http"
 
 	"github.com/jackc/pgx/v5/pgxpool"
-	"github.com/klauspost/compress/gzhttp"
 	"github.com/prometheus/client_golang/prometheus"
 	"github.com/prometheus/client_golang/prometheus/collectors"
 
@@ -118,6 +117,10 @@ func (a *App) newHandler() (http.Handler, error) {
 		return nil, err
 	}
 
-	handler := middleware.RecordRequests(a.Logger, a.metrics, gzhttp.GzipHandler(mux))
+	handler, err := middleware.CompressResponses(mux)
+	if err != nil {
+		return nil, err
+	}
+	handler = middleware.RecordRequests(a.Logger, a.metrics, handler)
 	return middleware.ResolveClientAddress(a.Config.TrustedProxies, handler), nil
 }
