@@ -9,6 +9,6 @@ test('a declined payment fails the order, says so, and issues no pass or invoice
   await pressPay();
 
   expect(screen.getByText(/^Your card was declined/)).toBeOnTheScreen();
-  expect(screen.getByText("You haven't been charged for Izu Wide Pass.")).toBeOnTheScreen();
+  expect(screen.getByText('Nothing was charged for Izu Wide Pass.')).toBeOnTheScreen();
   expect(backend.state).toMatchObject({ orders: [{ status: 'failed' }], passes: [], invoices: [] });
 });

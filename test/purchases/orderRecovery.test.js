@@ -78,7 +78,7 @@ test('an unknown outcome shows "Checking your payment" on the Tickets tab', asyn
 
 test.each([
   ['approve', 'Payment complete'],
-  ['decline', "You haven't been charged for Izu Wide Pass."],
+  ['decline', 'Nothing was charged for Izu Wide Pass.'],
 ])('a pending order that ends in %s shows "%s" by itself', async (outcome, expected) => {
   const fixture = await renderPendingPayment();
   await waitForRecoveryAttempt();

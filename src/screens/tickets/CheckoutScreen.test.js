@@ -45,6 +45,17 @@ describe('before paying', () => {
     expect(screen.getByRole('button', { name: expected })).toBeEnabled();
   });
 
+  test('backing out of Payment Profile after deleting the card stays on Checkout', async () => {
+    await renderCheckout(await createBuyerFixture());
+    await pressButton('Change card');
+    await pressButton('Delete card');
+    await pressButton('Delete this card');
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'Add a card to pay' })).toBeEnabled();
+  });
+
   test('the quantity changes the total and its tax', async () => {
     await renderCheckout(await createBuyerFixture());
 
@@ -162,7 +173,7 @@ describe('paying', () => {
     await pressPay();
 
     expect(screen.getByText('No longer on sale')).toBeOnTheScreen();
-    expect(screen.getByText(/^You haven't been charged/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Nothing was charged/)).toBeOnTheScreen();
   });
 
   test('a decline that was read in Checkout is not repeated on the Tickets tab', async () => {

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PeninsulaMap } from './PeninsulaMap';
 import { AppText } from '../../components/AppText';
@@ -7,8 +7,14 @@ import { Icon } from '../../components/Icon';
 import { spacing } from '../../styles/spacing';
 import { getProductTheme } from '../../styles/ticketThemes';
 
+// The title shrinks with the screen, so that a pass's name fits on one line beside the map.
+const TITLE_SIZE_PER_WIDTH = 0.065;
+const MAX_TITLE_SIZE = 26;
+
 /** The coloured front of a pass, or of an attraction ticket when there is no `area`. */
 export function PassFace({ area, modes, overline, title, subtitle, children }) {
+  const { width } = useWindowDimensions();
+  const titleStyle = { fontSize: Math.min(width * TITLE_SIZE_PER_WIDTH, MAX_TITLE_SIZE) };
   const { gradient, ink } = getProductTheme({ area });
   return (
     <View style={styles.face}>
@@ -18,11 +24,11 @@ export function PassFace({ area, modes, overline, title, subtitle, children }) {
       ) : (
         <Icon name="ticket" size={150} color={ink} style={styles.watermark} />
       )}
-      <View style={styles.texts}>
+      <View style={[styles.texts, area && styles.besideMap]}>
         <AppText variant="sectionLabel" color={ink}>
           {overline}
         </AppText>
-        <AppText variant="title" weight={800} color={ink}>
+        <AppText variant="title" weight={800} color={ink} style={titleStyle}>
           {title}
         </AppText>
         <AppText variant="caption" weight={600} color={ink}>
@@ -43,7 +49,8 @@ const styles = StyleSheet.create({
     padding: spacing.screen,
     overflow: 'hidden',
   },
-  map: { position: 'absolute', top: 0, right: '6%', bottom: spacing.medium, width: '30%' },
+  map: { position: 'absolute', top: 0, right: '4%', bottom: spacing.medium, width: '30%' },
   watermark: { position: 'absolute', right: -8, bottom: -18, opacity: 0.12 },
-  texts: { width: '78%', gap: spacing.tiny },
+  texts: { gap: spacing.tiny },
+  besideMap: { width: '68%' },
 });

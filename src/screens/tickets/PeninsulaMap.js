@@ -10,7 +10,7 @@ const linesByArea = {
 };
 const strokeByMode = {
   train: { strokeWidth: 9 },
-  bus: { strokeWidth: 3.5, strokeOpacity: 0.75 },
+  bus: { strokeWidth: 4.5, strokeOpacity: 0.8 },
 };
 
 /** The Izu Peninsula with the lines that a pass covers, at the top right of its box. */

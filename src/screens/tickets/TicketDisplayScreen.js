@@ -16,7 +16,7 @@ import { useStoredOrder } from '../../hooks/useStoredOrder';
 
 /** Draws from ticketStore alone, and opens no other route, so a pass shows whatever else fails. */
 export function TicketDisplayScreen({ navigation, route }) {
-  const { t, language } = useLocale();
+  const { t } = useLocale();
   const { itemId, isNewPurchase } = route.params;
   const item = usePurchasedItems().find(({ id }) => id === itemId);
   const { items, totalJpy, refundStatus } = useStoredOrder(item?.orderId);
@@ -24,12 +24,12 @@ export function TicketDisplayScreen({ navigation, route }) {
   if (!item) return <MissingItem />;
 
   const isActive = item.status === 'active';
-  const otherLanguage = language === 'ja' ? 'en' : 'ja';
+
   return (
     <Screen>
       <ScreenHeader
         title={isActive ? t('ticketDisplay.showToStaff') : t(`ticketDisplay.title.${item.kind}`)}
-        subtitle={isActive ? t('ticketDisplay.showToStaff', { lng: otherLanguage }) : undefined}
+        subtitle={isActive ? t('ticketDisplay.showToStaffSubtitle') : undefined}
         action={<ItemInfoButton item={item} />}
       />
       <ScreenContent contentContainerStyle={styles.content}>

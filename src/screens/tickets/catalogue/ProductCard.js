@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Caption } from '../../../components/Caption';
@@ -16,10 +16,12 @@ import { PassFace } from '../PassFace';
 import { useItemText } from '../useItemText';
 
 const MODE_ORDER = ['train', 'bus'];
+const MIN_DESCRIPTION_WIDTH = 96;
 
 export function ProductCard({ product, area, onPress }) {
   const { t, localize, getSignName } = useLocale();
   const { formatModes } = useItemText();
+  const { fontScale } = useWindowDimensions();
   const { ink } = getProductTheme(product);
   const name = localize(product.name);
   const validity = t('passCatalogue.validity', { count: product.validityDays });
@@ -51,8 +53,10 @@ export function ProductCard({ product, area, onPress }) {
           ))}
         </Row>
       </PassFace>
-      <Row style={styles.footer}>
-        <Caption style={styles.description}>{description}</Caption>
+      <Row canWrap style={styles.footer}>
+        <Caption style={[styles.description, { minWidth: MIN_DESCRIPTION_WIDTH * fontScale }]}>
+          {description}
+        </Caption>
         <AppText variant="title" isTabular>
           {price}
         </AppText>
@@ -66,6 +70,7 @@ const styles = StyleSheet.create({
   card: { borderRadius: radii.pass, backgroundColor: colors.surfaceRaised, overflow: 'hidden' },
   footer: {
     minHeight: 64,
+    alignContent: 'center',
     paddingVertical: spacing.medium,
     paddingLeft: spacing.screen,
     paddingRight: spacing.large,

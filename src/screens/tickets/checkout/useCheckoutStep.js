@@ -19,23 +19,24 @@ export function useCheckoutStep(offer, nowMs) {
   const { isSignedIn } = useSession();
   const { data: card, isError: hasCardLoadFailed, refetch } = usePaymentProfile();
   const step = getCheckoutStep({ isOffline, isSignedIn, card, hasCardLoadFailed, nowMs });
-  const reachedStepsRef = useRef(new Set());
+  const hasOpenedSignInRef = useRef(false);
+  const hasOpenedPaymentProfileRef = useRef(false);
 
   const returnLabel = t(`checkout.returnLabel.${offer.kind}`, { name: localize(offer.name) });
-  const openSignIn = useCallback(
-    () => navigation.navigate('SignIn', { returnLabel, returnIcon: 'ticket' }),
-    [navigation, returnLabel],
-  );
-  const openPaymentProfile = useCallback(
-    () => navigation.navigate('PaymentProfile', { isForCheckout: true }),
-    [navigation],
-  );
+  const openSignIn = useCallback(() => {
+    hasOpenedSignInRef.current = true;
+    navigation.navigate('SignIn', { returnLabel });
+  }, [navigation, returnLabel]);
+
+  const openPaymentProfile = useCallback(() => {
+    hasOpenedPaymentProfileRef.current = true;
+    navigation.navigate('PaymentProfile', { isForCheckout: true });
+  }, [navigation]);
 
   useEffect(() => {
-    if (!isFocused || reachedStepsRef.current.has(step)) return;
-    reachedStepsRef.current.add(step);
-    if (step === 'signIn') openSignIn();
-    if (step === 'addCard') openPaymentProfile();
+    if (!isFocused) return;
+    if (step === 'signIn' && !hasOpenedSignInRef.current) openSignIn();
+    if (step === 'addCard' && !hasOpenedPaymentProfileRef.current) openPaymentProfile();
   }, [step, isFocused, openSignIn, openPaymentProfile]);
 
   return { step, card, openSignIn, openPaymentProfile, reloadCard: () => refetch() };

@@ -35,6 +35,16 @@ test.each([
   expect(items.map(({ status }) => status)).toEqual(expected);
 });
 
+test('a used ticket counts only the travellers who entered with it', async () => {
+  await renderTicket({ quantity: 3 });
+  await confirmUse();
+  await pressButton('Next traveller');
+
+  await confirmUse('Use all 2 tickets');
+
+  expect(screen.getByText('2名')).toBeOnTheScreen();
+});
+
 test('a ticket cannot be used before its visit date', async () => {
   await renderTicket({ startDate: '2027-05-02' });
 

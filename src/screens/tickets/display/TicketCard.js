@@ -13,14 +13,17 @@ import { isPastItem } from '../../../utils/purchasedItems';
 import { useIsCompact } from '../useIsCompact';
 
 const QR_CODE_SIZE = 196;
-const COMPACT_QR_CODE_SIZE = 172;
+const COMPACT_QR_CODE_SIZE = 156;
 
 /** @param {{ item: import('../../../utils/purchasedItems').PurchasedItem, orderItems: object[] }} props */
 export function TicketCard({ item, orderItems }) {
   const { t } = useLocale();
   const isCompact = useIsCompact();
   const isPast = isPastItem(item);
-  const travellerCount = orderItems.filter(({ status }) => status === item.status).length;
+  // Tickets that were used at another time admit nobody now, so they are not counted with this one.
+  const travellerCount = orderItems.filter(
+    ({ status, usedAt }) => status === item.status && usedAt === item.usedAt,
+  ).length;
 
   return (
     <View style={styles.card}>

@@ -25,20 +25,24 @@ export function TicketHeader({ item, travellerCount }) {
     ? `passVariants.${getPassVariant(item.modes)}`
     : 'ticketDisplay.admission';
   const { key: dateKey, date } = getKeyDate(item);
+  const isActive = item.status === 'active';
+  const statusSeparator = isCompact && !isActive ? '\n' : ' ';
+  // A venue's name can be long, and its ticket needs room for "Use now".
+  const hasLargeName = item.kind === 'pass' && !isCompact;
 
   return (
     <View accessible style={[styles.header, isCompact && styles.compactHeader]}>
       <GradientFill gradient={gradient} direction="diagonal" />
-      <Row isSpread style={!isCompact && styles.statusRow}>
+      <Row isSpread style={styles.statusRow}>
         <Row gap={6} style={styles.status}>
           <Icon name={icon} color={color} />
           <AppText
-            variant={item.status === 'active' ? 'heading' : 'label'}
+            variant={isActive ? 'heading' : 'label'}
             weight={700}
             color={color}
             style={styles.statusText}
           >
-            {`${translateForStaff(statusKey)} ${t(statusKey, { lng: 'en' })}`}
+            {translateForStaff(statusKey) + statusSeparator + t(statusKey, { lng: 'en' })}
           </AppText>
         </Row>
         <Row gap={spacing.tiny}>
@@ -49,10 +53,10 @@ export function TicketHeader({ item, travellerCount }) {
         </Row>
       </Row>
       <AppText
-        variant={isCompact ? 'heading' : 'title'}
+        variant={hasLargeName ? 'title' : 'heading'}
         weight={800}
         color={ink}
-        style={!isCompact && styles.name}
+        style={hasLargeName && styles.largeName}
       >
         {localize(item.name)}
       </AppText>
@@ -79,7 +83,7 @@ function getKeyDate({ kind, status, firstDate, lastDate }) {
 const styles = StyleSheet.create({
   header: { gap: 2, paddingHorizontal: spacing.screen, paddingVertical: spacing.large },
   compactHeader: { paddingHorizontal: spacing.large, paddingVertical: spacing.medium },
-  statusRow: { marginBottom: spacing.small },
+  statusRow: { marginBottom: 6 },
   status: {
     flexShrink: 1,
     minHeight: 36,
@@ -88,5 +92,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   statusText: { flexShrink: 1 },
-  name: { fontSize: 30, lineHeight: 36 },
+  largeName: { fontSize: 30, lineHeight: 36 },
 });

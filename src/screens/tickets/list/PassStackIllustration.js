@@ -6,10 +6,12 @@ import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { colors, gradients } from '../../../styles/colors';
 import { radii, spacing } from '../../../styles/spacing';
+import { useIsCompact } from '../useIsCompact';
 
 export function PassStackIllustration() {
+  const isCompact = useIsCompact();
   return (
-    <View aria-hidden style={styles.stack}>
+    <View aria-hidden style={[styles.stack, isCompact && styles.compactStack]}>
       <View style={[styles.pass, styles.backPass]}>
         <GradientFill gradient={gradients.eastPass} direction="diagonal" />
       </View>
@@ -32,6 +34,7 @@ export function PassStackIllustration() {
 
 const styles = StyleSheet.create({
   stack: { width: 210, height: 156 },
+  compactStack: { marginVertical: -34, transform: [{ scale: 0.62 }] },
   pass: {
     position: 'absolute',
     width: 172,

@@ -64,8 +64,8 @@ function DeleteCardButton({ card, disabled }) {
       />
       <ConfirmSheet
         isOpen={isConfirming}
-        title={t('paymentProfile.deleteTitle', { card: formatCardName(card) })}
-        message={t('paymentProfile.deleteMessage')}
+        title={t('paymentProfile.deleteTitle')}
+        message={t('paymentProfile.deleteMessage', { card: formatCardName(card) })}
         error={deletion.error}
         action={{
           label: t('paymentProfile.confirmDelete'),
