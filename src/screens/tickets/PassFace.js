@@ -10,11 +10,13 @@ import { getProductTheme } from '../../styles/ticketThemes';
 // The title shrinks with the screen, so that a pass's name fits on one line beside the map.
 const TITLE_SIZE_PER_WIDTH = 0.065;
 const MAX_TITLE_SIZE = 26;
+const TITLE_LINE_HEIGHT = 1.2;
 
 /** The coloured front of a pass, or of an attraction ticket when there is no `area`. */
 export function PassFace({ area, modes, overline, title, subtitle, children }) {
   const { width } = useWindowDimensions();
-  const titleStyle = { fontSize: Math.min(width * TITLE_SIZE_PER_WIDTH, MAX_TITLE_SIZE) };
+  const titleSize = Math.min(width * TITLE_SIZE_PER_WIDTH, MAX_TITLE_SIZE);
+  const titleStyle = { fontSize: titleSize, lineHeight: titleSize * TITLE_LINE_HEIGHT };
   const { gradient, ink } = getProductTheme({ area });
   return (
     <View style={styles.face}>

@@ -25,6 +25,7 @@ export function TicketHeader({ item, travellerCount }) {
     ? `passVariants.${getPassVariant(item.modes)}`
     : 'ticketDisplay.admission';
   const { key: dateKey, date } = getKeyDate(item);
+  const signName = getSignName(item.name);
   const isActive = item.status === 'active';
   const statusSeparator = isCompact && !isActive ? '\n' : ' ';
   // A venue's name can be long, and its ticket needs room for "Use now".
@@ -56,12 +57,13 @@ export function TicketHeader({ item, travellerCount }) {
         variant={hasLargeName ? 'title' : 'heading'}
         weight={800}
         color={ink}
+        numberOfLines={isCompact && signName ? 1 : undefined}
         style={hasLargeName && styles.largeName}
       >
         {localize(item.name)}
       </AppText>
       <AppText weight={600} color={ink}>
-        {joinParts(getSignName(item.name), translateForStaff(scopeKey))}
+        {joinParts(signName, translateForStaff(scopeKey))}
       </AppText>
       <AppText variant="title" weight={800} color={ink}>
         {formatDate(date, 'short', 'ja')}
@@ -87,6 +89,7 @@ const styles = StyleSheet.create({
   status: {
     flexShrink: 1,
     minHeight: 36,
+    paddingVertical: spacing.tiny,
     paddingHorizontal: spacing.medium,
     borderRadius: radii.tile,
     backgroundColor: colors.background,

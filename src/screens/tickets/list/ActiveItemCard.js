@@ -7,19 +7,16 @@ import { Row } from '../../../components/Row';
 import { useLocale } from '../../../context/useLocale';
 import { colors } from '../../../styles/colors';
 import { radii, sizes, spacing } from '../../../styles/spacing';
-import { joinLabelParts, joinParts } from '../../../utils/joinParts';
+import { joinLabelParts } from '../../../utils/joinParts';
 import { PassFace } from '../PassFace';
 import { useItemText } from '../useItemText';
 
 /** @param {{ group: import('../../../utils/purchasedItems').ItemGroup, onPress: () => void }} props */
 export function ActiveItemCard({ group, onPress }) {
   const { t, localize } = useLocale();
-  const { formatLastDay, formatModes } = useItemText();
+  const { formatLastDay } = useItemText();
   const name = localize(group.name);
-  const overline = joinParts(
-    t(`ticketList.count.${group.kind}`, { count: group.count }),
-    group.modes?.length === 1 && formatModes(group),
-  );
+  const overline = t(`ticketList.count.${group.kind}`, { count: group.count });
   const validity = t(`ticketList.validity.${group.kind}`, { day: formatLastDay(group) });
   const actionLabel = t(`ticketList.show.${group.kind}`);
 
