@@ -52,7 +52,7 @@ func (p page) drawRecipient(y float64) float64 {
 		return y
 	}
 	y = p.DrawText(recipientColumn, y, captionStyle, "宛名 Issued to")
-	y = p.DrawText(recipientColumn, y+2, headingStyle, p.document.RecipientName+" 様")
+	y = p.DrawText(recipientColumn, y+2, nameStyle, p.document.RecipientName+" 様")
 	return p.drawDivider(recipientColumn, y+2)
 }
 
@@ -71,7 +71,7 @@ func (p page) drawAmount(y float64) float64 {
 	column := pdfcanvas.Column{Left: pageLeft + padding, Right: pageRight - padding}
 	p.FillRectangle(pageLeft, y, pageWidth, panelHeight, panelColor)
 	p.drawBilingualText(column, y+padding, strongStyle, p.wording.amountLabel)
-	p.DrawText(column, y+16, titleStyle.AlignRight(), formatYen(p.document.TotalJPY))
+	p.DrawText(column, y+16, titleStyle.AlignRight(), locale.FormatYen(p.document.TotalJPY))
 	return p.drawBilingualText(fullColumn, y+panelHeight+12, bodyStyle, p.wording.statement)
 }
 
@@ -84,18 +84,19 @@ func (p page) drawLines(y float64) float64 {
 	for _, line := range p.document.Lines {
 		y += 10
 		p.DrawText(quantityColumn, y, bodyStyle.AlignRight(), strconv.Itoa(line.Quantity))
-		p.DrawText(unitPriceColumn, y, bodyStyle.AlignRight(), formatYen(line.UnitPriceJPY))
-		p.DrawText(amountColumn, y, bodyStyle.AlignRight(), formatYen(line.AmountJPY))
+		p.DrawText(unitPriceColumn, y, bodyStyle.AlignRight(), locale.FormatYen(line.UnitPriceJPY))
+		p.DrawText(amountColumn, y, bodyStyle.AlignRight(), locale.FormatYen(line.AmountJPY))
 		y = p.drawDivider(fullColumn, p.drawBilingualText(itemColumn, y, strongStyle, line.Name)+8)
 	}
 	return y
 }
 
 func (p page) drawTotals(y float64) float64 {
-	rate, total := p.document.TaxRatePercent, formatYen(p.document.TotalJPY)
+	rate := p.document.TaxRatePercent
+	total, tax := locale.FormatYen(p.document.TotalJPY), locale.FormatYen(p.document.TaxJPY)
 	y = p.drawField(y, "合計（税込） Total", strongStyle, total)
 	y = p.drawField(y, fmt.Sprintf("%[1]d%%対象 Taxed at %[1]d%%", rate), bodyStyle, total)
-	return p.drawField(y, fmt.Sprintf("内消費税（%d%%） Tax included", rate), bodyStyle, formatYen(p.document.TaxJPY))
+	return p.drawField(y, fmt.Sprintf("内消費税（%d%%） Tax included", rate), bodyStyle, tax)
 }
 
 func (p page) drawIssuer(y float64) float64 {

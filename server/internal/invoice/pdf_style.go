@@ -4,9 +4,6 @@ import (
 	"image/color"
 	"time"
 
-	"golang.org/x/text/language"
-	"golang.org/x/text/message"
-
 	"kinme.app/server/internal/clock"
 	"kinme.app/server/internal/invoice/pdfcanvas"
 	"kinme.app/server/internal/locale"
@@ -27,6 +24,8 @@ var (
 
 	titleStyle   = pdfcanvas.Style{Size: 28, Color: textColor, IsBold: true}
 	headingStyle = pdfcanvas.Style{Size: 16, Color: textColor, IsBold: true}
+	// nameStyle is not bold, so that characters from a fallback font match their neighbours.
+	nameStyle    = pdfcanvas.Style{Size: 16, Color: textColor}
 	strongStyle  = pdfcanvas.Style{Size: 10.5, Color: textColor, IsBold: true}
 	bodyStyle    = pdfcanvas.Style{Size: 10, Color: textColor}
 	captionStyle = pdfcanvas.Style{Size: 8.5, Color: secondaryColor}
@@ -63,13 +62,6 @@ var wordingByKind = map[Kind]wording{
 			En: "Refunded to the credit card that paid for the item below.",
 		},
 	},
-}
-
-func formatYen(amountJPY int) string {
-	if amountJPY < 0 {
-		return "−" + formatYen(-amountJPY)
-	}
-	return message.NewPrinter(language.Japanese).Sprintf("¥%d", amountJPY)
 }
 
 func formatDate(instant time.Time) string {

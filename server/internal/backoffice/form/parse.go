@@ -7,11 +7,11 @@ import (
 	"strconv"
 	"strings"
 	"time"
-	"unicode"
 
 	"golang.org/x/text/unicode/norm"
 
 	"kinme.app/server/internal/clock"
+	"kinme.app/server/internal/locale"
 )
 
 var (
@@ -28,12 +28,8 @@ func NormalizeText(text string) string {
 }
 
 func parseString(text string) (string, error) {
-	// NFC joins decomposed kana. It also replaces variant kanji in names, so other text is left alone.
-	if strings.ContainsFunc(text, unicode.IsMark) {
-		text = norm.NFC.String(text)
-	}
 	// A browser submits line breaks as CRLF, which would count twice against a length limit.
-	return strings.TrimSpace(strings.ReplaceAll(text, "\r\n", "\n")), nil
+	return strings.TrimSpace(strings.ReplaceAll(locale.ComposeCharacters(text), "\r\n", "\n")), nil
 }
 
 func parseInteger(text string) (int, error) {

@@ -9,19 +9,6 @@ import (
 
 var japaneseWeekdays = [...]string{"日", "月", "火", "水", "木", "金", "土"}
 
-// FormatNumber formats count like 3,700.
-func FormatNumber(count int) string {
-	return printer.Sprintf("%d", count)
-}
-
-// FormatYen formats amountJPY like ¥3,700 or −¥3,700.
-func FormatYen(amountJPY int) string {
-	if amountJPY < 0 {
-		return "−" + FormatYen(-amountJPY)
-	}
-	return "¥" + FormatNumber(amountJPY)
-}
-
 // FormatDate formats date with its year and weekday.
 func FormatDate(date clock.Date) locale.Text {
 	return formatInstant(date.Start(), "Mon 2 Jan 2006", "2006年1月2日（"+japaneseWeekdays[date.Weekday()]+"）")

@@ -7,8 +7,6 @@ import (
 	"image/color"
 
 	"github.com/signintech/gopdf"
-
-	"kinme.app/server/internal/fonts"
 )
 
 const (
@@ -21,6 +19,7 @@ type Canvas struct {
 	pdf               gopdf.GoPdf
 	pageIndex         int
 	err               error
+	loadedFonts       []string
 	missingCharacters []rune
 }
 
@@ -30,10 +29,6 @@ func New(info gopdf.PdfInfo) *Canvas {
 	canvas.pdf.Start(gopdf.Config{PageSize: *gopdf.PageSizeA4})
 	canvas.pdf.SetInfo(info)
 	canvas.pdf.AddPage()
-	for _, path := range []string{fonts.LatinRegular, fonts.LatinBold, fonts.JapaneseRegular, fonts.JapaneseBold} {
-		data, err := fonts.Files.ReadFile(path)
-		canvas.recordError(cmp.Or(err, canvas.pdf.AddTTFFontData(path, data)))
-	}
 	return canvas
 }
 

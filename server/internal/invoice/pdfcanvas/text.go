@@ -3,16 +3,7 @@ package pdfcanvas
 import (
 	"image/color"
 	"slices"
-	"unicode"
-
-	"golang.org/x/text/unicode/norm"
-
-	"kinme.app/server/internal/fonts"
 )
-
-// Substitute is drawn for a character that neither font has. It is the geta mark, which Japanese
-// typesetting uses for that purpose.
-const Substitute = '〓'
 
 const lineHeightRatio = 1.5
 
@@ -35,12 +26,6 @@ type Column struct {
 	Left, Right float64
 }
 
-type glyph struct {
-	character rune
-	font      string
-	width     float64
-}
-
 // DrawText draws text wrapped to column, with its first line's top at y, and returns the y below
 // its last line. Empty text takes no space.
 func (c *Canvas) DrawText(column Column, y float64, style Style, text string) float64 {
@@ -55,11 +40,6 @@ func (c *Canvas) DrawText(column Column, y float64, style Style, text string) fl
 	return y
 }
 
-// ListMissingCharacters returns the characters that were drawn as Substitute so far, in order.
-func (c *Canvas) ListMissingCharacters() []rune {
-	return c.missingCharacters
-}
-
 // drawLine draws each run of one font as one string, so that the text can be searched and copied.
 func (c *Canvas) drawLine(x, baseline float64, style Style, line []glyph) {
 	c.pdf.SetTextColor(style.Color.R, style.Color.G, style.Color.B)
@@ -68,48 +48,12 @@ func (c *Canvas) drawLine(x, baseline float64, style Style, line []glyph) {
 		for len(run) < len(line) && line[len(run)].font == line[0].font {
 			run = append(run, line[len(run)].character)
 		}
-		c.recordError(c.pdf.SetFont(line[0].font, "", style.Size))
+		c.selectFont(line[0].font, style.Size)
 		c.pdf.SetXY(x, baseline)
 		c.recordError(c.pdf.Text(string(run)))
 		x += sumWidths(line[:len(run)])
 		line = line[len(run):]
 	}
-}
-
-func (c *Canvas) selectGlyphs(text string, style Style) []glyph {
-	var glyphs []glyph
-	for _, character := range norm.NFC.String(text) {
-		if unicode.In(character, unicode.Cf, unicode.Variation_Selector) {
-			continue // These characters have no shape of their own.
-		}
-		if unicode.IsControl(character) {
-			character = ' '
-		}
-		selected, isFound := c.findGlyph(character, style)
-		if !isFound {
-			c.missingCharacters = append(c.missingCharacters, character)
-			selected, _ = c.findGlyph(Substitute, style)
-		}
-		glyphs = append(glyphs, selected)
-	}
-	return glyphs
-}
-
-func (c *Canvas) findGlyph(character rune, style Style) (glyph, bool) {
-	candidates := []string{fonts.LatinRegular, fonts.JapaneseRegular}
-	if style.IsBold {
-		candidates = []string{fonts.LatinBold, fonts.JapaneseBold}
-	}
-	for _, font := range candidates {
-		c.recordError(c.pdf.SetFont(font, "", style.Size))
-		// gopdf reports a missing character above U+FFFF as an error.
-		if hasGlyph, err := c.pdf.IsCurrFontContainGlyph(character); err == nil && hasGlyph {
-			width, err := c.pdf.MeasureTextWidth(string(character))
-			c.recordError(err)
-			return glyph{character: character, font: font, width: width}, true
-		}
-	}
-	return glyph{}, false
 }
 
 // wrapGlyphs breaks lines after the last space that fits, or between characters if there is none.
