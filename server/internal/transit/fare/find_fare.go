@@ -1,6 +1,7 @@
 package fare
 
 import (
+	"cmp"
 	"slices"
 
 	"kinme.app/server/internal/transit/gtfs"
@@ -22,44 +23,51 @@ func (t *Table) FindFare(route gtfs.RouteIndex, stops []gtfs.StopIndex) (priceJP
 	return new(slices.Min(prices))
 }
 
+// listMatchingFares applies contains_id: the zones of the rules that differ in nothing else must be
+// exactly those of the ride's stops.
 func (t *Table) listMatchingFares(route gtfs.RouteIndex, stops []gtfs.StopIndex) []gtfs.FareIndex {
+	rules := t.findRules(route, t.stopZones[stops[0]], t.stopZones[stops[len(stops)-1]])
 	var fares []gtfs.FareIndex
-	for _, rules := range [][]rule{t.rulesByRoute[route], t.rulesByRoute[gtfs.None]} {
-		for _, origin := range []gtfs.ZoneIndex{t.stopZones[stops[0]], gtfs.None} {
-			for _, destination := range []gtfs.ZoneIndex{t.stopZones[stops[len(stops)-1]], gtfs.None} {
-				fares = t.appendMatchingFares(fares, findRules(rules, origin, destination), stops)
-			}
-		}
-	}
-	return fares
-}
-
-func findRules(rules []rule, origin, destination gtfs.ZoneIndex) []rule {
-	key := rule{origin: origin, destination: destination}
-	start, _ := slices.BinarySearchFunc(rules, key, compareEndZones)
-	end := start
-	for end < len(rules) && compareEndZones(rules[end], key) == 0 {
-		end++
-	}
-	return rules[start:end]
-}
-
-// appendMatchingFares applies contains_id: a fare's zones must be exactly those of the ride's stops.
-func (t *Table) appendMatchingFares(fares []gtfs.FareIndex, rules []rule, stops []gtfs.StopIndex) []gtfs.FareIndex {
 	var containedZones []gtfs.ZoneIndex
-	for index, current := range rules {
-		if current.contains != gtfs.None {
-			containedZones = append(containedZones, current.contains)
+	for index, rule := range rules {
+		if rule.Contains != gtfs.None {
+			containedZones = append(containedZones, rule.Contains)
 		}
-		if index+1 < len(rules) && rules[index+1].fare == current.fare {
+		if index+1 < len(rules) && compareIgnoringContains(rule, rules[index+1]) == 0 {
 			continue
 		}
 		if len(containedZones) == 0 || slices.Equal(containedZones, t.listZones(stops)) {
-			fares = append(fares, current.fare)
+			fares = append(fares, rule.Fare)
 		}
 		containedZones = nil
 	}
 	return fares
+}
+
+// findRules returns the distinct rules that match a ride's route and end zones, sorted.
+func (t *Table) findRules(route gtfs.RouteIndex, origin, destination gtfs.ZoneIndex) []gtfs.FareRule {
+	var matches []gtfs.FareRule
+	for _, ruleOrigin := range []gtfs.ZoneIndex{origin, gtfs.None} {
+		for _, rule := range t.rulesByOrigin[getOriginIndex(ruleOrigin)] {
+			if (rule.Destination == destination || rule.Destination == gtfs.None) &&
+				(rule.Route == route || rule.Route == gtfs.None) {
+				matches = append(matches, rule)
+			}
+		}
+	}
+	slices.SortFunc(matches, func(first, second gtfs.FareRule) int {
+		return cmp.Or(compareIgnoringContains(first, second), cmp.Compare(first.Contains, second.Contains))
+	})
+	return slices.Compact(matches)
+}
+
+func compareIgnoringContains(first, second gtfs.FareRule) int {
+	return cmp.Or(
+		cmp.Compare(first.Fare, second.Fare),
+		cmp.Compare(first.Route, second.Route),
+		cmp.Compare(first.Origin, second.Origin),
+		cmp.Compare(first.Destination, second.Destination),
+	)
 }
 
 // listZones returns the distinct zones of stops, sorted.

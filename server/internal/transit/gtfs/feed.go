@@ -49,6 +49,8 @@ type Feed struct {
 	Transfers    []Transfer
 	Fares        []Fare
 	FareRules    []FareRule
+	// ZoneCount is greater than every ZoneIndex.
+	ZoneCount int
 	// Problems holds the first MaxProblemsPerFile problems of each file; ProblemCount counts all.
 	Problems     []Problem
 	ProblemCount int
@@ -93,8 +95,6 @@ type Route struct {
 type Shape struct {
 	ID     string
 	Points []geo.Point
-	// Distances holds each point's shape_dist_traveled. It is nil if one is missing or decreases.
-	Distances []float32
 }
 
 // TransferType is transfer_type.

@@ -53,7 +53,7 @@ func TestShapePointsAreSortedBySequence(t *testing.T) {
 	)})
 
 	assert.Equal(t, feed.Shapes[feed.Trips[0].Shape], gtfs.Shape{
-		ID: "coast", Points: []geo.Point{{Lat: 36, Lng: 139}, {Lat: 35, Lng: 139}}, Distances: []float32{0, 7.5},
+		ID: "coast", Points: []geo.Point{{Lat: 36, Lng: 139}, {Lat: 35, Lng: 139}},
 	})
 }
 

@@ -1,58 +1,88 @@
 package gtfs
 
-import "bytes"
-
 // idTable maps the ids that one file defines to their indices. The id of a row that was left out
 // maps to None, so that rows which refer to it are left out too, without a problem of their own.
 type idTable[Index ~int32] struct {
-	fileName string
-	indices  map[string]Index
+	fileName  string
+	entries   map[string]*idEntry
+	lastEntry *idEntry
 }
 
-// reference is an id with the index that it resolved to.
-type reference struct {
-	id    []byte
+type idEntry struct {
+	id    string
 	index int32
+	// successor is the entry whose id last followed this one in a column, or nil.
+	successor *idEntry
 }
 
 func newIDTable[Index ~int32](fileName string) idTable[Index] {
-	return idTable[Index]{fileName, map[string]Index{}}
+	return idTable[Index]{fileName: fileName, entries: map[string]*idEntry{}}
+}
+
+func (t *idTable[Index]) setIndex(id string, index Index) {
+	entry := &idEntry{id: id, index: int32(index)}
+	if t.lastEntry != nil {
+		t.lastEntry.successor = entry
+	}
+	t.entries[id], t.lastEntry = entry, entry
+}
+
+// getIndex returns None for an id that is not defined, and for that of a row that was left out.
+func (t *idTable[Index]) getIndex(id string) (index Index, isDefined bool) {
+	if entry := t.entries[id]; entry != nil {
+		return Index(entry.index), true
+	}
+	return None, false
 }
 
 // defineID registers the current row's id, and returns it. Call it after validating the row.
-func (ids idTable[Index]) defineID(rows *table, field column, index int) string {
+func (t *idTable[Index]) defineID(rows *table, field column, index int) string {
 	id := rows.parseText(field)
-	if existing, isDefined := ids.indices[id]; isDefined && existing != None {
+	if existing, _ := t.getIndex(id); existing != None {
 		rows.rejectValue(field, "is a duplicate")
 		return id
 	}
 	if !rows.isRowValid {
 		index = None
 	}
-	ids.indices[id] = Index(index)
+	t.setIndex(id, Index(index))
 	return id
 }
 
 // resolveID returns the index of the id in field, or None if it is blank. It rejects the row of an
 // unknown id.
-func (ids idTable[Index]) resolveID(rows *table, field column) Index {
-	id := rows.getField(field.index)
+func (t *idTable[Index]) resolveID(rows *table, field column) Index {
+	id := rows.getUntrimmedField(field.index)
 	if len(id) == 0 {
 		return None
 	}
-	last := &rows.lastReferences[field.index]
-	if bytes.Equal(id, last.id) {
-		return Index(last.index)
+	entry := t.findEntry(id, rows.previousEntries[field.index])
+	if entry == nil {
+		if id = rows.getField(field.index); len(id) == 0 {
+			return None
+		}
+		if entry = t.entries[string(id)]; entry == nil {
+			rows.rejectValue(field, "is not in "+t.fileName)
+			return None
+		}
 	}
-	index, isDefined := ids.indices[string(id)]
-	if !isDefined {
-		rows.rejectValue(field, "is not in "+ids.fileName)
-		return None
-	}
-	if index == None {
+	rows.previousEntries[field.index] = entry
+	if entry.index == None {
 		rows.isRowValid = false
-		return None
 	}
-	last.id, last.index = append(last.id[:0], id...), int32(index)
-	return index
+	return Index(entry.index)
+}
+
+// findEntry avoids most map lookups. A column either repeats the previous row's id, like trip_id in
+// stop_times.txt, or repeats an earlier sequence of ids, like stop_id.
+func (t *idTable[Index]) findEntry(id []byte, previous *idEntry) *idEntry {
+	switch {
+	case previous == nil:
+		return t.entries[string(id)]
+	case previous.id == string(id):
+		return previous
+	case previous.successor == nil || previous.successor.id != string(id):
+		previous.successor = t.entries[string(id)]
+	}
+	return previous.successor
 }

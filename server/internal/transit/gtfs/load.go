@@ -135,6 +135,7 @@ func (l *loader) readFile(file sourceFile, schema fileSchema) error {
 	rows := &table{
 		recordReader: newRecordReader(input),
 		fileName:     schema.name,
+		sizeBytes:    int(file.sizeBytes),
 		problems:     &l.problems,
 		maxRowCount:  schema.maxRowCount,
 	}

@@ -26,7 +26,7 @@ func (l *loader) readAgencies(rows *table) {
 
 // resolveAgencyID treats the id as optional on both sides in a feed with one agency.
 func (l *loader) resolveAgencyID(rows *table, field column) AgencyIndex {
-	hasOneAgency := len(l.agencyIDs.indices) == 1 && len(l.feed.Agencies) == 1
+	hasOneAgency := len(l.agencyIDs.entries) == 1 && len(l.feed.Agencies) == 1
 	if hasOneAgency && (rows.getValue(field) == "" || l.feed.Agencies[0].ID == "") {
 		return 0
 	}

@@ -73,10 +73,10 @@ func (l *loader) reportRemovalOnlyServices(firstRowByID map[string]int) {
 }
 
 func (l *loader) findOrCreateService(id string) *Service {
-	index, isDefined := l.serviceIDs.indices[id]
-	if !isDefined || index == None {
+	index, _ := l.serviceIDs.getIndex(id)
+	if index == None {
 		index = ServiceIndex(len(l.feed.Services))
-		l.serviceIDs.indices[id] = index
+		l.serviceIDs.setIndex(id, index)
 		l.feed.Services = append(l.feed.Services, Service{ID: id})
 	}
 	return &l.feed.Services[index]

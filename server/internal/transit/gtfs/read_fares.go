@@ -30,8 +30,8 @@ func (l *loader) readFares(rows *table) {
 func (l *loader) readFareRules(rows *table) {
 	fareID, route, contains := rows.findColumn("fare_id"), rows.findColumn("route_id"), rows.findColumn("contains_id")
 	origin, destination := rows.findColumn("origin_id"), rows.findColumn("destination_id")
+	l.feed.FareRules = make([]FareRule, 0, rows.estimateRowCount())
 	for rows.readRow() {
-		rows.requireValues(fareID)
 		rule := FareRule{
 			Fare:        l.fareIDs.resolveID(rows, fareID),
 			Route:       l.routeIDs.resolveID(rows, route),
@@ -40,11 +40,13 @@ func (l *loader) readFareRules(rows *table) {
 			// Leaving out the row of an unknown zone would make its fare match rides through fewer zones.
 			Contains: l.internZone(rows.parseText(contains)),
 		}
-		if rule.Fare != None {
+		if rule.Fare == None {
+			rows.requireValues(fareID)
+		} else {
 			l.feed.Fares[rule.Fare].HasRules = true
 		}
 		if rows.isRowValid {
-			l.feed.FareRules = appendDoubling(l.feed.FareRules, rule)
+			l.feed.FareRules = append(l.feed.FareRules, rule)
 		}
 	}
 }

@@ -11,60 +11,55 @@ import (
 type shapePoint struct {
 	position geo.Point
 	sequence uint32
-	distance float32
+	row      int32
 }
 
-type shapeRows struct {
-	id       string
-	firstRow int
-	points   []shapePoint
-}
-
+// readShapes ignores shape_dist_traveled, since stops are matched to a shape by their positions.
 func (l *loader) readShapes(rows *table) {
 	id, sequence := rows.findColumn("shape_id"), rows.findColumn("shape_pt_sequence")
 	latitude, longitude := rows.findColumn("shape_pt_lat"), rows.findColumn("shape_pt_lon")
-	distance := rows.findColumn("shape_dist_traveled")
-	var shapes []*shapeRows
-	shapesByID := map[string]*shapeRows{}
+	var points rowGroups[shapePoint]
+	var shapeIDs []string
+	group, groupByID := 0, map[string]int{}
 	for rows.readRow() {
 		rows.requireValues(id, sequence)
 		point := shapePoint{
 			position: rows.parsePosition(latitude, longitude),
 			sequence: uint32(rows.parseInteger(sequence, math.MaxInt32)),
-			distance: rows.parseDistance(distance),
-		}
-		shape := shapesByID[string(rows.getField(id.index))]
-		if shape == nil {
-			shape = &shapeRows{id: rows.parseText(id), firstRow: rows.lineNumber}
+			row:      int32(rows.lineNumber),
 		}
 		if !rows.isRowValid {
 			continue
 		}
-		if shape.points = append(shape.points, point); len(shape.points) == 1 {
-			shapesByID[shape.id] = shape
-			shapes = append(shapes, shape)
+		if shapeID := rows.getField(id.index); len(shapeIDs) == 0 || string(shapeID) != shapeIDs[group] {
+			var exists bool
+			if group, exists = groupByID[string(shapeID)]; !exists {
+				group = len(shapeIDs)
+				groupByID[string(shapeID)] = group
+				shapeIDs, points.groups = append(shapeIDs, string(shapeID)), append(points.groups, nil)
+			}
 		}
+		points.add(group, point)
 	}
-	for _, shape := range shapes {
-		l.addShape(shape)
+	points.flush()
+	for group, shapeID := range shapeIDs {
+		l.addShape(shapeID, points.groups[group])
 	}
 }
 
-func (l *loader) addShape(source *shapeRows) {
-	points := source.points
+func (l *loader) addShape(id string, points []shapePoint) {
 	if len(points) < 2 {
-		l.problems.add(Problem{shapesFile, source.firstRow, "shape_id", source.id, "must have at least 2 valid points"})
-		l.shapeIDs.indices[source.id] = None
+		l.problems.add(Problem{shapesFile, int(points[0].row), "shape_id", id, "must have at least 2 valid points"})
+		l.shapeIDs.setIndex(id, None)
 		return
 	}
-	slices.SortStableFunc(points, func(a, b shapePoint) int { return cmp.Compare(a.sequence, b.sequence) })
-	shape := Shape{ID: source.id, Points: make([]geo.Point, len(points)), Distances: make([]float32, len(points))}
+	slices.SortFunc(points, func(a, b shapePoint) int {
+		return cmp.Or(cmp.Compare(a.sequence, b.sequence), cmp.Compare(a.row, b.row))
+	})
+	shape := Shape{ID: id, Points: make([]geo.Point, len(points))}
 	for index, point := range points {
-		shape.Points[index], shape.Distances[index] = point.position, point.distance
+		shape.Points[index] = point.position
 	}
-	if shape.Distances[0] == None || !slices.IsSorted(shape.Distances) {
-		shape.Distances = nil
-	}
-	l.shapeIDs.indices[shape.ID] = ShapeIndex(len(l.feed.Shapes))
+	l.shapeIDs.setIndex(id, ShapeIndex(len(l.feed.Shapes)))
 	l.feed.Shapes = append(l.feed.Shapes, shape)
 }

@@ -10,10 +10,6 @@ type stopTimeReader struct {
 	trip, stop, sequence, arrival, departure column
 	pickup, dropOff, distance, timepoint     column
 	headsigns                                *headsignColumn
-
-	// pending holds the consecutive stop times of pendingTrip, so that each trip is allocated once.
-	pending     []StopTime
-	pendingTrip TripIndex
 }
 
 func (l *loader) readStopTimes(rows *table) {
@@ -31,33 +27,22 @@ func (l *loader) readStopTimes(rows *table) {
 		distance:  rows.findColumn("shape_dist_traveled"),
 		timepoint: rows.findColumn("timepoint"),
 	}
+	stopTimes := rowGroups[StopTime]{groups: make([][]StopTime, len(l.feed.Trips))}
 	for rows.readRow() {
 		trip := l.tripIDs.resolveID(rows, reader.trip)
 		if trip == None {
 			rows.requireValues(reader.trip)
 			continue
 		}
-		if trip != reader.pendingTrip {
-			reader.flushPending()
-			reader.pendingTrip = trip
-		}
 		if stopTime := reader.parseStopTime(); rows.isRowValid {
-			reader.pending = append(reader.pending, stopTime)
+			stopTimes.add(int(trip), stopTime)
 		}
 	}
-	reader.flushPending()
+	stopTimes.flush()
 	for index := range l.feed.Trips {
 		trip := &l.feed.Trips[index]
-		trip.StopTimes = l.orderStopTimes(trip.StopTimes)
+		trip.StopTimes = l.orderStopTimes(stopTimes.groups[index])
 		interpolateTimes(trip.StopTimes, l.feed.Stops)
-	}
-}
-
-func (r *stopTimeReader) flushPending() {
-	if len(r.pending) > 0 {
-		trip := &r.feed.Trips[r.pendingTrip]
-		trip.StopTimes = append(trip.StopTimes, r.pending...)
-		r.pending = r.pending[:0]
 	}
 }
 

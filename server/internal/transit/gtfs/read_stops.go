@@ -17,7 +17,8 @@ func (l *loader) readStops(rows *table) {
 	latitude, longitude := rows.findColumn("stop_lat"), rows.findColumn("stop_lon")
 	locationType, parent := rows.findColumn("location_type"), rows.findColumn("parent_station")
 	platform, zone := rows.findColumn("platform_code"), rows.findColumn("zone_id")
-	var references []stopReferences
+	l.feed.Stops = make([]Stop, 0, rows.estimateRowCount())
+	references := make([]stopReferences, 0, cap(l.feed.Stops))
 	for rows.readRow() {
 		typeNumber := rows.parseInteger(locationType, maxLocationType)
 		if typeNumber > locationTypeStation {
@@ -51,18 +52,21 @@ func (l *loader) internZone(id string) ZoneIndex {
 	if id == "" {
 		return None
 	}
-	if _, isDefined := l.zoneIDs.indices[id]; !isDefined {
-		l.zoneIDs.indices[id] = ZoneIndex(len(l.zoneIDs.indices))
+	index, isDefined := l.zoneIDs.getIndex(id)
+	if !isDefined {
+		index = ZoneIndex(l.feed.ZoneCount)
+		l.feed.ZoneCount++
+		l.zoneIDs.setIndex(id, index)
 	}
-	return l.zoneIDs.indices[id]
+	return index
 }
 
 // resolveParent keeps a stop with an invalid parent_station, as a stop of its own.
 func (l *loader) resolveParent(stop *Stop, reference stopReferences) StopIndex {
-	parent, isDefined := l.stopIDs.indices[reference.parentID]
+	parent, isDefined := l.stopIDs.getIndex(reference.parentID)
 	var message string
 	switch {
-	case reference.parentID == "" || parent == None:
+	case reference.parentID == "" || (isDefined && parent == None):
 		return None
 	case stop.IsStation:
 		message = "must be blank for a station"

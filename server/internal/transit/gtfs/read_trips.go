@@ -3,7 +3,10 @@ package gtfs
 func (l *loader) readTrips(rows *table) {
 	id, route, service := rows.findColumn("trip_id"), rows.findColumn("route_id"), rows.findColumn("service_id")
 	headsigns, direction := l.findHeadsignColumn(rows, "trip_headsign"), rows.findColumn("direction_id")
-	shape, block := rows.findColumn("shape_id"), rows.findColumn("block_id")
+	shape := rows.findColumn("shape_id")
+	rowCount := rows.estimateRowCount()
+	l.feed.Trips, l.tripRows = make([]Trip, 0, rowCount), make([]int, 0, rowCount)
+	l.tripIDs.entries = make(map[string]*idEntry, rowCount)
 	for rows.readRow() {
 		trip := Trip{Shape: l.shapeIDs.resolveID(rows, shape), Direction: int8(rows.parseInteger(direction, 1))}
 		// A trip still runs without its shape or direction.
@@ -13,10 +16,9 @@ func (l *loader) readTrips(rows *table) {
 		trip.Route = l.routeIDs.resolveID(rows, route)
 		trip.Service = l.serviceIDs.resolveID(rows, service)
 		trip.Headsign = headsigns.parseHeadsign()
-		trip.BlockID = rows.parseText(block)
 		trip.ID = l.tripIDs.defineID(rows, id, len(l.feed.Trips))
 		if rows.isRowValid {
-			l.feed.Trips = appendDoubling(l.feed.Trips, trip)
+			l.feed.Trips = append(l.feed.Trips, trip)
 			l.tripRows = append(l.tripRows, rows.lineNumber)
 		}
 	}

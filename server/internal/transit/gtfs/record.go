@@ -24,7 +24,8 @@ func (r *record) countFields() int {
 	return len(r.fieldStarts) - 1
 }
 
-// getUntrimmedField returns an empty field for an index out of range.
+// getUntrimmedField returns an empty field for an index out of range. The parsers of large files try
+// it before getField, since few values are padded.
 func (r *record) getUntrimmedField(index int) []byte {
 	if index < 0 || index >= r.countFields() {
 		return nil
@@ -33,15 +34,7 @@ func (r *record) getUntrimmedField(index int) []byte {
 }
 
 func (r *record) getField(index int) []byte {
-	field := r.getUntrimmedField(index)
-	if len(field) == 0 || (isGraphicASCII(field[0]) && isGraphicASCII(field[len(field)-1])) {
-		return field
-	}
-	return bytes.TrimSpace(field)
-}
-
-func isGraphicASCII(character byte) bool {
-	return character > ' ' && character <= '~'
+	return bytes.TrimSpace(r.getUntrimmedField(index))
 }
 
 // splitFields reports whether text is valid CSV.

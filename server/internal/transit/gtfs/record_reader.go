@@ -28,10 +28,10 @@ type recordReader struct {
 	err            error
 }
 
-func newRecordReader(input io.Reader) *recordReader {
+func newRecordReader(input io.Reader) recordReader {
 	decoded := transform.NewReader(bufio.NewReaderSize(input, readBufferBytes), unicode.BOMOverride(transform.Nop))
 	lines := bufio.NewReaderSize(decoded, MaxRowBytes)
-	return &recordReader{input: lines, record: record{separator: ','}, nextLineNumber: 1}
+	return recordReader{input: lines, record: record{separator: ','}, nextLineNumber: 1}
 }
 
 // readRecord advances to the next record. It returns false at the end of the input or on an error.

@@ -13,16 +13,17 @@ const maxHeaderRow = 20
 
 // table iterates over the rows of one file and records their problems.
 type table struct {
-	*recordReader
+	recordReader
 	fileName    string
+	sizeBytes   int
 	header      []string
 	problems    *problemLog
 	rowCount    int
 	maxRowCount int
 	// isRowValid turns false when a value of the current row is rejected.
 	isRowValid bool
-	// lastReferences holds the id that each column last resolved, since consecutive rows repeat most.
-	lastReferences []reference
+	// previousEntries holds the id that each column last resolved to.
+	previousEntries []*idEntry
 }
 
 // column is a field's position in the header, with index -1 for a field that the file lacks.
@@ -44,7 +45,7 @@ func (t *table) readHeader(requiredColumns []string) error {
 			t.header = t.splitHeader()
 			missingColumns := slices.DeleteFunc(slices.Clone(requiredColumns), t.hasColumn)
 			if len(missingColumns) == 0 {
-				t.lastReferences = make([]reference, len(t.header))
+				t.previousEntries = make([]*idEntry, len(t.header))
 				return nil
 			}
 			if len(missingColumns) < len(requiredColumns) {
@@ -87,7 +88,7 @@ func (t *table) readRow() bool {
 		switch {
 		case t.isMalformed:
 			t.reportRow("has an unclosed or misplaced quote")
-		case t.hasValueFrom(len(t.header)):
+		case t.countFields() > len(t.header) && t.hasValueFrom(len(t.header)):
 			t.reportRow(fmt.Sprintf("must have at most %d fields, got %d", len(t.header), t.countFields()))
 		case t.hasValueFrom(0):
 			t.isRowValid = true
@@ -104,6 +105,10 @@ func (t *table) hasValueFrom(firstIndex int) bool {
 		}
 	}
 	return false
+}
+
+func (t *table) isBlank(field column) bool {
+	return len(t.getField(field.index)) == 0
 }
 
 func (t *table) getValue(field column) string {
@@ -128,17 +133,16 @@ func (t *table) rejectValue(field column, message string) {
 // requireValues rejects each of fields that is blank.
 func (t *table) requireValues(fields ...column) {
 	for _, field := range fields {
-		if len(t.getField(field.index)) == 0 {
+		if t.isBlank(field) {
 			t.rejectValue(field, "is required")
 		}
 	}
 }
 
-// appendDoubling is append for the rows of a large file, where append's own growth of a quarter at
-// a time copies each row five times.
-func appendDoubling[Row any](rows []Row, row Row) []Row {
-	if len(rows) == cap(rows) {
-		rows = slices.Grow(rows, len(rows)+1)
-	}
-	return append(rows, row)
+// estimateRowCount extrapolates the number of rows from those that are buffered. Allocating for it
+// spares a large file the copies of a growing slice or map.
+func (t *table) estimateRowCount() int {
+	sample, _ := t.input.Peek(t.input.Buffered())
+	rowCount := t.sizeBytes * bytes.Count(sample, []byte{'\n'}) / max(len(sample), 1)
+	return min(rowCount+rowCount/10, t.maxRowCount)
 }

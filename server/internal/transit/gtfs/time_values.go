@@ -22,7 +22,7 @@ var dateLayouts = []string{"20060102", "2006-1-2", "2006/1/2", "2006.1.2", "2006
 var earliestDate = clock.NewDate(1970, time.January, 2)
 
 func (t *table) parseDate(field column) clock.Date {
-	value := strings.TrimSuffix(width.Fold.String(t.getValue(field)), ".0")
+	value := strings.TrimSuffix(string(width.Fold.Bytes(t.getField(field.index))), ".0")
 	if value == "" {
 		return clock.Date{}
 	}
@@ -39,14 +39,11 @@ func (t *table) parseDate(field column) clock.Date {
 }
 
 func (t *table) parseTime(field column) int32 {
-	value := t.getField(field.index)
-	if len(value) == 0 {
-		return None
+	seconds := ParseTime(t.getUntrimmedField(field.index))
+	if seconds != None || t.isBlank(field) {
+		return seconds
 	}
-	seconds := ParseTime(value)
-	if seconds == None {
-		seconds = ParseTime(width.Fold.Bytes(value))
-	}
+	seconds = ParseTime(width.Fold.Bytes(t.getField(field.index)))
 	if seconds == None {
 		t.rejectValue(field, "must be a time as HH:MM:SS, at most "+FormatTime(MaxTimeSec))
 	}

@@ -10,7 +10,6 @@ type Trip struct {
 	Shape    ShapeIndex
 	// Direction is direction_id: 0, 1 or None.
 	Direction int8
-	BlockID   string
 	// StopTimes has at least two elements, in order of Sequence. Their times never decrease.
 	StopTimes []StopTime
 	// Frequencies, if not empty, makes StopTimes a template. It is in order of Start.

@@ -16,21 +16,24 @@ import (
 // for an invalid one, and reject the row.
 
 func (t *table) parseText(field column) string {
-	value := t.getValue(field)
-	if !utf8.ValidString(value) {
+	value := t.getField(field.index)
+	if !utf8.Valid(value) {
 		t.rejectValue(field, "must be UTF-8 text")
 		return ""
 	}
-	return value
+	return string(value)
 }
 
 func (t *table) parseInteger(field column, maximum int) int {
-	value := t.getField(field.index)
+	value := t.getUntrimmedField(field.index)
 	if len(value) == 0 {
 		return None
 	}
 	if number := convertInteger(value); number != None && number <= maximum {
 		return number
+	}
+	if t.isBlank(field) {
+		return None
 	}
 	// A spreadsheet may write 3 as 3.0.
 	if number := t.convertDecimal(field); number >= 0 && number <= float64(maximum) && number == math.Trunc(number) {
@@ -55,7 +58,7 @@ func convertInteger(value []byte) int {
 // convertDecimal returns NaN for invalid text. A comma is a decimal mark only in a file that is
 // separated by semicolons.
 func (t *table) convertDecimal(field column) float64 {
-	if number, err := strconv.ParseFloat(string(t.getField(field.index)), 64); err == nil {
+	if number, err := strconv.ParseFloat(string(t.getUntrimmedField(field.index)), 64); err == nil {
 		return number
 	}
 	value := width.Fold.String(t.getValue(field))
@@ -70,8 +73,7 @@ func (t *table) convertDecimal(field column) float64 {
 
 // parseDistance keeps the row of an invalid shape_dist_traveled, since positions can stand in for it.
 func (t *table) parseDistance(field column) float32 {
-	value := t.getField(field.index)
-	if len(value) == 0 {
+	if t.isBlank(field) {
 		return None
 	}
 	if distance := t.convertDecimal(field); distance >= 0 && distance <= math.MaxFloat32 {

@@ -1,7 +1,5 @@
 package planner
 
-import "slices"
-
 // direction is the way in which a search moves through time. A backward search sees every time
 // negated and every trip reversed, so its "earliest arrival" is the latest departure. A value is
 // called oriented when it is expressed that way for its search.
@@ -24,15 +22,6 @@ func orientPair[T any](d direction, first, last T) (T, T) {
 		return last, first
 	}
 	return first, last
-}
-
-// orientSlice returns values in the order in which a search in direction d meets them.
-func orientSlice[T any](d direction, values []T) []T {
-	if d == backward {
-		values = slices.Clone(values)
-		slices.Reverse(values)
-	}
-	return values
 }
 
 // orientInterval converts a departure and an arrival to an oriented start and end, or back.

@@ -36,9 +36,10 @@ type continuation struct {
 	dayOffset int32
 }
 
-func newNetwork(t *timetable.Timetable, d direction) *network {
+func newNetwork(t *timetable.Timetable, forwardPatterns []pattern, d direction) *network {
 	n := &network{
 		direction:         d,
+		patterns:          make([]pattern, 0, len(forwardPatterns)),
 		visits:            make([][]visit, len(t.Nodes)),
 		transfers:         make([][]timetable.Transfer, len(t.Nodes)),
 		hops:              make([][]timetable.Transfer, len(t.Nodes)),
@@ -60,8 +61,8 @@ func newNetwork(t *timetable.Timetable, d direction) *network {
 		fromNode, toNode := orientPair(d, fromStops[len(fromStops)-1].Node, toStops[0].Node)
 		n.addHop(fromNode, toNode, 0)
 	}
-	for _, source := range t.Patterns {
-		n.addPattern(newScheduledPattern(t, source, d), true, true)
+	for _, source := range forwardPatterns {
+		n.addPattern(source.orient(d), true, true)
 	}
 	return n
 }

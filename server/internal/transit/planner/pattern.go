@@ -43,35 +43,60 @@ type patternTrip struct {
 	times    []timetable.StopTime
 }
 
-func newScheduledPattern(t *timetable.Timetable, source timetable.Pattern, d direction) pattern {
+func newScheduledPattern(t *timetable.Timetable, source timetable.Pattern) pattern {
 	trips := make([]patternTrip, len(source.Trips))
 	for index, trip := range source.Trips {
 		trips[index] = patternTrip{trip: trip, calendar: calendarIndex(t.Trips[trip].Service), times: t.Trips[trip].Times}
 	}
-	return newPattern(t.GetRoute(source.Trips[0]).Mode, source.Stops, trips, d)
+	return newPattern(t.GetRoute(source.Trips[0]).Mode, source.Stops, trips)
 }
 
-// newPattern orients stops and trips, which are both in order of time.
-func newPattern(mode routing.Mode, stops []timetable.PatternStop, trips []patternTrip, d direction) pattern {
-	p := pattern{isTrain: mode == routing.ModeTrain, rows: make([]row, 0, len(trips))}
-	for _, stop := range orientSlice(d, stops) {
-		stop.CanBoard, stop.CanAlight = orientPair(d, stop.CanBoard, stop.CanAlight)
-		p.stops = append(p.stops, stop)
-	}
+// newPattern returns the forward pattern of stops and trips, which are both in order of time.
+func newPattern(mode routing.Mode, stops []timetable.PatternStop, trips []patternTrip) pattern {
+	result := pattern{stops: stops, rows: make([]row, len(trips)), isTrain: mode == routing.ModeTrain}
 	profile := make([]timetable.StopTime, len(stops))
-	for _, trip := range orientSlice(d, trips) {
+	for index, trip := range trips {
 		startTime := trip.times[0].Departure
-		for index, stopTime := range trip.times {
-			position, _ := orientPair(d, index, len(stops)-1-index)
-			arrival, departure := d.orientInterval(stopTime.Arrival-startTime, stopTime.Departure-startTime)
-			profile[position] = timetable.StopTime{Arrival: arrival, Departure: departure}
+		for position, stopTime := range trip.times {
+			profile[position].Arrival = stopTime.Arrival - startTime
+			profile[position].Departure = stopTime.Departure - startTime
 		}
-		p.rows = append(p.rows, row{trip.trip, trip.calendar, d.orientTime(startTime), p.internProfile(profile)})
-		if !slices.Contains(p.distinctCalendars, trip.calendar) {
-			p.distinctCalendars = append(p.distinctCalendars, trip.calendar)
+		result.rows[index] = row{
+			trip: trip.trip, calendar: trip.calendar, startTime: startTime, profileOffset: result.internProfile(profile),
+		}
+		if !slices.Contains(result.distinctCalendars, trip.calendar) {
+			result.distinctCalendars = append(result.distinctCalendars, trip.calendar)
 		}
 	}
-	return p
+	return result
+}
+
+// orient returns the forward pattern p as a search in searchDirection sees it.
+func (p *pattern) orient(searchDirection direction) pattern {
+	oriented := *p
+	if searchDirection == forward {
+		return oriented
+	}
+	oriented.stops = mapReversed(p.stops, func(stop timetable.PatternStop) timetable.PatternStop {
+		return timetable.PatternStop{Node: stop.Node, CanBoard: stop.CanAlight, CanAlight: stop.CanBoard}
+	})
+	oriented.profiles = mapReversed(p.profiles, func(stopTime timetable.StopTime) timetable.StopTime {
+		return timetable.StopTime{Arrival: -stopTime.Departure, Departure: -stopTime.Arrival}
+	})
+	lastProfileOffset := int32(len(p.profiles) - len(p.stops))
+	oriented.rows = mapReversed(p.rows, func(trip row) row {
+		trip.startTime, trip.profileOffset = -trip.startTime, lastProfileOffset-trip.profileOffset
+		return trip
+	})
+	return oriented
+}
+
+func mapReversed[Value any](values []Value, convert func(Value) Value) []Value {
+	reversed := make([]Value, len(values))
+	for index, value := range values {
+		reversed[len(values)-1-index] = convert(value)
+	}
+	return reversed
 }
 
 // internProfile compares only the latest profiles, since trips close in time share theirs.

@@ -35,10 +35,14 @@ type Planner struct {
 
 // New returns a planner for the scheduled times of t.
 func New(t *timetable.Timetable) *Planner {
+	patterns := make([]pattern, len(t.Patterns))
+	for index, source := range t.Patterns {
+		patterns[index] = newScheduledPattern(t, source)
+	}
 	return &Planner{
 		timetable:    t,
-		forward:      newNetwork(t, forward),
-		backward:     newNetwork(t, backward),
+		forward:      newNetwork(t, patterns, forward),
+		backward:     newNetwork(t, patterns, backward),
 		calendars:    listScheduledCalendars(t),
 		unrestricted: newUnrestrictedCoverage(t),
 		workspaces:   &sync.Pool{New: func() any { return newWorkspace(len(t.Nodes)) }},

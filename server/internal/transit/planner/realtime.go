@@ -67,10 +67,10 @@ func (p *Planner) addUpdatedRun(added timetable.Run, update timetable.RunUpdate)
 			stops[position].CanBoard, stops[position].CanAlight = false, false
 		}
 	}
+	updated := newPattern(p.timetable.GetRoute(added.Trip).Mode, stops, []patternTrip{expected})
 	for _, n := range []*network{p.forward, p.backward} {
-		updated := newPattern(p.timetable.GetRoute(added.Trip).Mode, stops, []patternTrip{expected}, n.direction)
 		servesFirstStop, servesLastStop := orientPair(n.direction, update.ServesStop(0), update.ServesStop(len(stops)-1))
-		n.addPattern(updated, servesFirstStop, servesLastStop)
+		n.addPattern(updated.orient(n.direction), servesFirstStop, servesLastStop)
 	}
 }
 

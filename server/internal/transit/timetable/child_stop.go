@@ -32,6 +32,7 @@ type ChildStop struct {
 
 func (c *feedCompiler) addChildStops() {
 	c.childStopsBySource = make([][]ChildStopIndex, len(c.source.Stops))
+	c.ChildStops = make([]ChildStop, 0, len(c.source.Stops))
 	for sourceIndex, stop := range c.source.Stops {
 		if stop.IsStation {
 			continue

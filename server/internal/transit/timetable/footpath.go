@@ -56,7 +56,9 @@ func (t *Timetable) indexServedStops() {
 // ListFootpaths returns the walks of at most maxMeters from position to the child stops that a trip
 // serves, shortest first.
 func (t *Timetable) ListFootpaths(position geo.Point, maxMeters float64) []Footpath {
-	candidates := t.servedStops.InBound(nil, orbgeo.NewBoundAroundPoint(position.ToOrb(), maxMeters))
+	const roundingMarginMeters, typicalCandidateCount = 1, 16
+	bound := orbgeo.NewBoundAroundPoint(position.ToOrb(), geo.GetWalkRadiusMeters(maxMeters)+roundingMarginMeters)
+	candidates := t.servedStops.InBound(make([]orb.Pointer, 0, typicalCandidateCount), bound)
 	footpaths := make([]Footpath, 0, len(candidates))
 	for _, candidate := range candidates {
 		childStop := candidate.(*indexedStop).childStop

@@ -10,37 +10,30 @@ type Node struct {
 	selector  tripSelector
 }
 
-// nodeInterner adds to a timetable the nodes that its patterns use.
-type nodeInterner struct {
-	timetable      *Timetable
-	isNamedByRule  map[tripSelector]bool
-	nodeBySelector map[tripSelector]NodeIndex
-}
-
-func newNodeInterner(t *Timetable) *nodeInterner {
+func (t *Timetable) getSelectorsNamedByRules() map[tripSelector]bool {
 	isNamedByRule := map[tripSelector]bool{}
 	for _, rule := range t.transferRules {
 		isNamedByRule[rule.from], isNamedByRule[rule.to] = true, true
 	}
-	return &nodeInterner{timetable: t, isNamedByRule: isNamedByRule, nodeBySelector: map[tripSelector]NodeIndex{}}
+	return isNamedByRule
 }
 
 // internNode returns the node at which trip serves childStop, and adds it if it is new.
-func (n *nodeInterner) internNode(childStop ChildStopIndex, trip TripIndex) NodeIndex {
-	t := n.timetable
+func (t *Timetable) internNode(childStop ChildStopIndex, trip TripIndex, isNamedByRule map[tripSelector]bool) NodeIndex {
 	selector := tripSelector{childStop: childStop}
-	if routeID := t.GetRoute(trip).ID; n.isNamedByRule[tripSelector{childStop: childStop, routeID: routeID}] {
+	if routeID := t.GetRoute(trip).ID; isNamedByRule[tripSelector{childStop: childStop, routeID: routeID}] {
 		selector.routeID = routeID
 	}
-	if tripID := t.Trips[trip].ID; n.isNamedByRule[tripSelector{childStop: childStop, tripID: tripID}] {
+	if tripID := t.Trips[trip].ID; isNamedByRule[tripSelector{childStop: childStop, tripID: tripID}] {
 		selector.tripID = tripID
 	}
-	node, found := n.nodeBySelector[selector]
-	if !found {
-		node = NodeIndex(len(t.Nodes))
-		n.nodeBySelector[selector] = node
-		t.Nodes = append(t.Nodes, Node{ChildStop: childStop, selector: selector})
-		t.ChildStops[childStop].Nodes = append(t.ChildStops[childStop].Nodes, node)
+	for _, node := range t.ChildStops[childStop].Nodes {
+		if t.Nodes[node].selector == selector {
+			return node
+		}
 	}
+	node := NodeIndex(len(t.Nodes))
+	t.Nodes = append(t.Nodes, Node{ChildStop: childStop, selector: selector})
+	t.ChildStops[childStop].Nodes = append(t.ChildStops[childStop].Nodes, node)
 	return node
 }

@@ -20,12 +20,14 @@ type PatternStop struct {
 }
 
 func (t *Timetable) buildPatterns() {
-	nodes := newNodeInterner(t)
+	isNamedByRule := t.getSelectorsNamedByRules()
+	t.Nodes = make([]Node, 0, len(t.ChildStops))
 	for _, trips := range t.groupInterchangeableTrips() {
 		variant := t.GetVariant(trips[0])
 		stops := make([]PatternStop, len(variant.Stops))
 		for position, stop := range variant.Stops {
-			stops[position] = PatternStop{nodes.internNode(stop.ChildStop, trips[0]), stop.CanBoard, stop.CanAlight}
+			node := t.internNode(stop.ChildStop, trips[0], isNamedByRule)
+			stops[position] = PatternStop{node, stop.CanBoard, stop.CanAlight}
 		}
 		for _, orderedTrips := range t.splitOvertakingTrips(trips) {
 			for _, trip := range orderedTrips {
@@ -65,8 +67,9 @@ func (t *Timetable) groupInterchangeableTrips() [][]TripIndex {
 func (t *Timetable) listCanonicalVariants() []VariantIndex {
 	canonical := make([]VariantIndex, len(t.Variants))
 	firstByKey := map[string]VariantIndex{}
+	var key []byte
 	for index, variant := range t.Variants {
-		key := appendKey(nil, int32(variant.Route))
+		key = appendKey(key[:0], int32(variant.Route))
 		for _, stop := range variant.Stops {
 			key = append(appendKey(key, int32(stop.ChildStop)), toByte(stop.CanBoard), toByte(stop.CanAlight))
 		}

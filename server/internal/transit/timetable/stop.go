@@ -26,7 +26,9 @@ func (t *Timetable) FindStop(id string) (StopIndex, bool) {
 
 func (t *Timetable) groupChildStops() {
 	t.stopByID = make(map[string]StopIndex, len(t.ChildStops))
-	for _, group := range t.listChildStopGroups() {
+	groups := t.listChildStopGroups()
+	t.Stops = make([]Stop, 0, len(groups))
+	for _, group := range groups {
 		stop := StopIndex(len(t.Stops))
 		for _, index := range group {
 			childStop := &t.ChildStops[index]

@@ -27,6 +27,7 @@ func (t *tables) appendFeed(feed FeedIndex, source *tables) {
 
 	t.LatestTime = max(t.LatestTime, source.LatestTime)
 	t.Services = append(t.Services, source.Services...)
+	t.ChildStops = slices.Grow(t.ChildStops, len(source.ChildStops))
 	for _, childStop := range source.ChildStops {
 		childStop.Feed = feed
 		t.ChildStops = append(t.ChildStops, childStop)

@@ -30,7 +30,9 @@ func (t *Timetable) buildTransfers() {
 				rules = append(rules, rule)
 			}
 		}
-		for _, footpath := range t.listTransferFootpaths(node.ChildStop, rules) {
+		footpaths := t.listTransferFootpaths(node.ChildStop, rules)
+		node.Transfers = make([]Transfer, 0, len(footpaths))
+		for _, footpath := range footpaths {
 			for _, to := range t.ChildStops[footpath.ChildStop].Nodes {
 				rule := selectRule(rules, t.Nodes[to].selector, footpath.Walk)
 				if rule.transferType != gtfs.TransferForbidden {
