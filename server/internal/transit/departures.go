@@ -12,23 +12,24 @@ const maxDepartureCount = 20
 
 // ListDepartures implements routing.Provider.
 func (p *Provider) ListDepartures(stopID string, from time.Time) (routing.DepartureList, error) {
-	s := p.current.Load()
-	stop, found := s.timetable.FindStop(stopID)
+	snapshot := p.current.Load()
+	stop, found := snapshot.timetable.FindStop(stopID)
 	if !found {
 		return routing.DepartureList{}, apperror.ErrNotFound.WithReason("stop %q does not exist", stopID)
 	}
-	departures := s.timetable.ListDepartures(stop, from, maxDepartureCount, s.realtime.Overlay)
+	departures := snapshot.timetable.ListDepartures(stop, from, maxDepartureCount, snapshot.realtime.Overlay)
 	list := routing.DepartureList{
-		Stop:       newStop(s.timetable.Stops[stop]),
+		Stop:       newStop(snapshot.timetable.Stops[stop]),
 		Departures: make([]routing.Departure, len(departures)),
-		AlertIDs:   s.realtime.FindStopAlertIDs(stop, from),
+		AlertIDs:   snapshot.realtime.FindStopAlertIDs(stop, from),
 	}
 	for index, departure := range departures {
-		list.Departures[index] = s.newDeparture(departure)
+		list.Departures[index] = snapshot.newDeparture(departure)
 	}
 	if len(departures) > 0 {
 		serviceDate := departures[0].Run.ServiceDate
-		if lastTime, found := s.timetable.FindLastDepartureTime(stop, serviceDate, s.realtime.Overlay); found {
+		lastTime, found := snapshot.timetable.FindLastDepartureTime(stop, serviceDate, snapshot.realtime.Overlay)
+		if found {
 			list.LastDepartureTime = &lastTime
 		}
 	}

@@ -10,10 +10,10 @@ import (
 
 // ListFeedStatuses implements routing.Provider.
 func (p *Provider) ListFeedStatuses() []routing.FeedStatus {
-	s := p.current.Load()
+	snapshot := p.current.Load()
 	var statuses []routing.FeedStatus
-	for _, feed := range s.feeds {
-		feed.status.RealtimeTimestamp, feed.status.HasRealtimeSource = s.realtime.GetFeedTimestamp(feed.status.ID)
+	for _, feed := range snapshot.feeds {
+		feed.status.RealtimeTimestamp, feed.status.HasRealtimeSource = snapshot.realtime.GetFeedTimestamp(feed.status.ID)
 		statuses = append(statuses, feed.status)
 	}
 	return statuses

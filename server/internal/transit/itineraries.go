@@ -22,12 +22,12 @@ type location struct {
 
 // FindItineraries implements routing.Provider.
 func (p *Provider) FindItineraries(ctx context.Context, query routing.ItineraryQuery) (routing.ItineraryResult, error) {
-	s := p.current.Load()
-	origin, err := s.resolveLocation(query.From)
+	snapshot := p.current.Load()
+	origin, err := snapshot.resolveLocation(query.From)
 	if err != nil {
 		return routing.ItineraryResult{}, err
 	}
-	destination, err := s.resolveLocation(query.To)
+	destination, err := snapshot.resolveLocation(query.To)
 	if err != nil {
 		return routing.ItineraryResult{}, err
 	}
@@ -43,33 +43,36 @@ func (p *Provider) FindItineraries(ctx context.Context, query routing.ItineraryQ
 		Coverages: query.Coverages,
 		Shuttle:   query.Shuttle,
 	}
-	itineraries, err := s.planner.FindItineraries(ctx, plannerQuery)
+	itineraries, err := snapshot.planner.FindItineraries(ctx, plannerQuery)
 	if err != nil {
 		return routing.ItineraryResult{}, err
 	}
 	if len(itineraries) == 0 {
-		return routing.ItineraryResult{EmptyReason: s.planner.GetEmptyReason(plannerQuery)}, nil
+		return routing.ItineraryResult{EmptyReason: snapshot.planner.GetEmptyReason(plannerQuery)}, nil
 	}
 
 	var result routing.ItineraryResult
 	for _, itinerary := range itineraries {
-		result.Itineraries = append(result.Itineraries, s.newItinerary(itinerary, origin, destination))
+		result.Itineraries = append(result.Itineraries, snapshot.newItinerary(itinerary, origin, destination))
 	}
-	if lastReturn, found := s.planner.FindLastReturn(plannerQuery, itineraries[0].GetServiceDate()); found {
-		result.LastReturn = new(s.newItinerary(lastReturn, destination, origin))
+	if lastReturn, found := snapshot.planner.FindLastReturn(plannerQuery, itineraries[0].GetServiceDate()); found {
+		result.LastReturn = new(snapshot.newItinerary(lastReturn, destination, origin))
 	}
 	return result, nil
 }
 
 func (s *snapshot) resolveLocation(source routing.Location) (location, error) {
 	if source.PlaceID == "" {
-		return location{planner.Endpoint{Position: source.Position}, routing.LegEndpoint{Position: source.Position}}, nil
+		return location{
+			Endpoint:    planner.Endpoint{Position: source.Position},
+			legEndpoint: routing.LegEndpoint{Position: source.Position},
+		}, nil
 	}
 	if index, found := s.timetable.FindStop(source.PlaceID); found {
 		stop := s.timetable.Stops[index]
 		return location{
-			planner.Endpoint{Position: stop.Position, ChildStops: stop.ChildStops},
-			routing.LegEndpoint{StopID: stop.ID, Name: stop.Name, Position: stop.Position},
+			Endpoint:    planner.Endpoint{Position: stop.Position, ChildStops: stop.ChildStops},
+			legEndpoint: routing.LegEndpoint{StopID: stop.ID, Name: stop.Name, Position: stop.Position},
 		}, nil
 	}
 	index := slices.IndexFunc(s.places.pois, func(poi routing.Place) bool {
@@ -80,7 +83,7 @@ func (s *snapshot) resolveLocation(source routing.Location) (location, error) {
 	}
 	poi := s.places.pois[index]
 	return location{
-		planner.Endpoint{Position: poi.Position},
-		routing.LegEndpoint{Name: poi.Name, Position: poi.Position},
+		Endpoint:    planner.Endpoint{Position: poi.Position},
+		legEndpoint: routing.LegEndpoint{Name: poi.Name, Position: poi.Position},
 	}, nil
 }

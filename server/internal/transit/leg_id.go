@@ -13,7 +13,11 @@ import (
 // A leg id is the base64url form of three 32-bit numbers followed by the trip id: the service date,
 // and a checksum each of the boarding and the alighting. It holds no index, so it is valid on every
 // replica and after a reload, for as long as the trip keeps those two stops and times.
-const legIDHeaderBytes = 12
+const (
+	boardingChecksumOffset  = 4
+	alightingChecksumOffset = 8
+	tripIDOffset            = 12
+)
 
 func (s *snapshot) formatLegID(ride planner.Ride) string {
 	trip := ride.Run.Trip
@@ -26,14 +30,14 @@ func (s *snapshot) formatLegID(ride planner.Ride) string {
 // findRide returns false for a malformed id, and for a leg that the timetable no longer has.
 func (s *snapshot) findRide(legID string) (planner.Ride, bool) {
 	id, err := base64.RawURLEncoding.DecodeString(legID)
-	if err != nil || len(id) <= legIDHeaderBytes {
+	if err != nil || len(id) <= tripIDOffset {
 		return planner.Ride{}, false
 	}
 	serviceDate := clock.Date{}.AddDays(int(binary.BigEndian.Uint32(id)))
-	for _, trip := range s.timetable.FindTrips(string(id[legIDHeaderBytes:])) {
+	for _, trip := range s.timetable.FindTrips(string(id[tripIDOffset:])) {
 		run := timetable.Run{Trip: trip, ServiceDate: serviceDate}
-		from, hasFrom := s.findPosition(trip, 0, binary.BigEndian.Uint32(id[4:]))
-		to, hasTo := s.findPosition(trip, from+1, binary.BigEndian.Uint32(id[8:]))
+		from, hasFrom := s.findPosition(trip, 0, binary.BigEndian.Uint32(id[boardingChecksumOffset:]))
+		to, hasTo := s.findPosition(trip, from+1, binary.BigEndian.Uint32(id[alightingChecksumOffset:]))
 		if hasFrom && hasTo && s.timetable.IsScheduled(run) {
 			return planner.Ride{Run: run, FromPosition: from, ToPosition: to}, true
 		}

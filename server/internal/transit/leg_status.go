@@ -7,12 +7,12 @@ import (
 
 // GetLegStatus implements routing.Provider.
 func (p *Provider) GetLegStatus(legID string) routing.LegStatus {
-	s := p.current.Load()
-	ride, found := s.findRide(legID)
+	snapshot := p.current.Load()
+	ride, found := snapshot.findRide(legID)
 	if !found {
 		return routing.LegStatus{State: routing.LegStateUnknown}
 	}
-	return s.getRideStatus(ride)
+	return snapshot.getRideStatus(ride)
 }
 
 func (s *snapshot) getRideStatus(ride planner.Ride) routing.LegStatus {

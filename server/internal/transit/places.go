@@ -14,9 +14,9 @@ type placeIndex struct {
 	pois []routing.Place
 }
 
-func newPlaceIndex(t *timetable.Timetable, pois []routing.Place) *placeIndex {
+func newPlaceIndex(schedule *timetable.Timetable, pois []routing.Place) *placeIndex {
 	places := slices.Clone(pois)
-	for _, stop := range t.Stops {
+	for _, stop := range schedule.Stops {
 		if len(stop.Modes) == 0 {
 			continue
 		}
@@ -42,9 +42,9 @@ func (p *Provider) SearchPlaces(query routing.PlaceQuery) []routing.Place {
 
 // SetPOIs implements routing.Provider.
 func (p *Provider) SetPOIs(pois []routing.Place) {
-	p.updateSnapshot(func(s *snapshot) {
-		if !slices.Equal(pois, s.places.pois) {
-			s.places = newPlaceIndex(s.timetable, slices.Clone(pois))
+	p.updateSnapshot(func(next *snapshot) {
+		if !slices.Equal(pois, next.places.pois) {
+			next.places = newPlaceIndex(next.timetable, slices.Clone(pois))
 		}
 	})
 }

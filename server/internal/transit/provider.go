@@ -40,12 +40,12 @@ var _ routing.Provider = (*Provider)(nil)
 // NewProvider loads every feed in options.Directory. A broken feed is logged and shown in
 // ListFeedStatuses but is no error, so that it cannot stop the sale and display of passes.
 func NewProvider(options Options) (*Provider, error) {
-	p := &Provider{options: options, poller: realtime.NewPoller(options.Clock)}
-	p.current.Store(newEmptySnapshot(p.poller))
-	if err := p.reloadFeeds(context.Background()); err != nil {
+	provider := &Provider{options: options, poller: realtime.NewPoller(options.Clock)}
+	provider.current.Store(newEmptySnapshot(provider.poller))
+	if err := provider.reloadFeeds(context.Background()); err != nil {
 		return nil, err
 	}
-	return p, nil
+	return provider, nil
 }
 
 // ListJobs returns the jobs that reload the feeds and poll their real-time sources.
@@ -59,6 +59,6 @@ func (p *Provider) ListJobs() []jobs.Job {
 
 // applyRealtimeData is a job of its own, so that a slow source cannot delay the expiry of live values.
 func (p *Provider) applyRealtimeData(context.Context) error {
-	p.updateSnapshot(func(s *snapshot) { s.refreshRealtime(p.poller) })
+	p.updateSnapshot(func(next *snapshot) { next.refreshRealtime(p.poller) })
 	return nil
 }

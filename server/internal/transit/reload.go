@@ -58,8 +58,8 @@ func (p *Provider) reloadTimetable(ctx context.Context) error {
 		}
 	}
 	if !slices.Equal(feeds, previousFeeds) {
-		next := newSchedule(feeds)
-		p.updateSnapshot(func(s *snapshot) { s.setSchedule(next, p.poller) })
+		schedule := newSchedule(feeds)
+		p.updateSnapshot(func(next *snapshot) { next.setSchedule(schedule, p.poller) })
 	}
 	return nil
 }

@@ -24,7 +24,7 @@ func newReloadFixture(t *testing.T) reloadFixture {
 	t.Helper()
 	directory := t.TempDir()
 	writeFeed(t, directory, "test", "old: A 10:00, B 10:30")
-	return reloadFixture{directory, loadProvider(t, directory)}
+	return reloadFixture{directory: directory, provider: loadProvider(t, directory)}
 }
 
 func (f reloadFixture) reloadFeed(t *testing.T, feedID, text string) {
@@ -40,12 +40,12 @@ func (f reloadFixture) breakFeed(t *testing.T) {
 }
 
 func TestChangedFeedIsSwappedIn(t *testing.T) {
-	f := newReloadFixture(t)
-	changed := f.provider.WatchChanges()
+	fixture := newReloadFixture(t)
+	changed := fixture.provider.WatchChanges()
 
-	f.reloadFeed(t, "test", "revised: A 11:00, B 11:30")
+	fixture.reloadFeed(t, "test", "revised: A 11:00, B 11:30")
 
-	assertFirstDepartures(t, listDepartures(t, f.provider, "test:A", "09:00"), "11:00 revised last")
+	assertFirstDepartures(t, listDepartures(t, fixture.provider, "test:A", "09:00"), "11:00 revised last")
 	assert.Equal(t, isClosed(changed), true)
 }
 
@@ -60,29 +60,29 @@ func TestReplacedZipIsSwappedIn(t *testing.T) {
 }
 
 func TestUnchangedDirectorySignalsNoChange(t *testing.T) {
-	f := newReloadFixture(t)
-	changed := f.provider.WatchChanges()
+	fixture := newReloadFixture(t)
+	changed := fixture.provider.WatchChanges()
 
-	runJobs(t, f.provider)
+	runJobs(t, fixture.provider)
 
 	assert.Equal(t, isClosed(changed), false)
 }
 
 func TestBrokenFeedKeepsServingWhileAnotherIsAdded(t *testing.T) {
-	f := newReloadFixture(t)
+	fixture := newReloadFixture(t)
 
-	f.breakFeed(t)
-	f.reloadFeed(t, "added", "new: A 11:00, B 11:30")
+	fixture.breakFeed(t)
+	fixture.reloadFeed(t, "added", "new: A 11:00, B 11:30")
 
-	assertFirstDepartures(t, listDepartures(t, f.provider, "test:A", "09:00"), "10:00 old last", "11:00 new last")
+	assertFirstDepartures(t, listDepartures(t, fixture.provider, "test:A", "09:00"), "10:00 old last", "11:00 new last")
 }
 
 func TestStatusOfBrokenFeedDescribesPreviousVersionAndError(t *testing.T) {
-	f := newReloadFixture(t)
+	fixture := newReloadFixture(t)
 
-	f.breakFeed(t)
+	fixture.breakFeed(t)
 
-	assert.Equal(t, f.provider.ListFeedStatuses(), []routing.FeedStatus{{
+	assert.Equal(t, fixture.provider.ListFeedStatuses(), []routing.FeedStatus{{
 		ID:            "test",
 		Attribution:   newText("Bus"),
 		CalendarStart: clock.NewDate(2027, time.January, 1),
@@ -94,34 +94,34 @@ func TestStatusOfBrokenFeedDescribesPreviousVersionAndError(t *testing.T) {
 }
 
 func TestRepairedFeedClearsLoadError(t *testing.T) {
-	f := newReloadFixture(t)
-	f.breakFeed(t)
+	fixture := newReloadFixture(t)
+	fixture.breakFeed(t)
 
-	f.reloadFeed(t, "test", "revised: A 11:00, B 11:30")
+	fixture.reloadFeed(t, "test", "revised: A 11:00, B 11:30")
 
-	assert.Equal(t, f.provider.ListFeedStatuses()[0].LoadError, "")
+	assert.Equal(t, fixture.provider.ListFeedStatuses()[0].LoadError, "")
 }
 
 func TestRemovedFeedStopsServing(t *testing.T) {
-	f := newReloadFixture(t)
+	fixture := newReloadFixture(t)
 
-	assert.NoError(t, os.RemoveAll(filepath.Join(f.directory, "test")))
-	runJobs(t, f.provider)
+	assert.NoError(t, os.RemoveAll(filepath.Join(fixture.directory, "test")))
+	runJobs(t, fixture.provider)
 
-	assert.Equal(t, f.provider.ListStops(), nil)
+	assert.Equal(t, fixture.provider.ListStops(), nil)
 }
 
 func TestReloadKeepsPOIs(t *testing.T) {
-	f := newReloadFixture(t)
-	f.provider.SetPOIs([]routing.Place{aquarium})
+	fixture := newReloadFixture(t)
+	fixture.provider.SetPOIs([]routing.Place{aquarium})
 
-	f.reloadFeed(t, "test", "revised: A 11:00, B 11:30")
+	fixture.reloadFeed(t, "test", "revised: A 11:00, B 11:30")
 
-	assert.Equal(t, f.provider.SearchPlaces(routing.PlaceQuery{Text: "aquarium"}), []routing.Place{aquarium})
+	assert.Equal(t, fixture.provider.SearchPlaces(routing.PlaceQuery{Text: "aquarium"}), []routing.Place{aquarium})
 }
 
 func TestQueriesSucceedDuringReloads(t *testing.T) {
-	f := newReloadFixture(t)
+	fixture := newReloadFixture(t)
 	query := routing.ItineraryQuery{
 		From: routing.Location{PlaceID: "test:A"},
 		To:   routing.Location{PlaceID: "test:B"},
@@ -131,7 +131,7 @@ func TestQueriesSucceedDuringReloads(t *testing.T) {
 	for range 4 {
 		readers.Go(func() {
 			for range 100 {
-				result, err := f.provider.FindItineraries(t.Context(), query)
+				result, err := fixture.provider.FindItineraries(t.Context(), query)
 				assert.ErrorIs(t, err, nil)
 				assert.Equal(t, len(result.Itineraries), 6)
 			}
@@ -139,34 +139,34 @@ func TestQueriesSucceedDuringReloads(t *testing.T) {
 	}
 
 	for index := range 5 {
-		f.reloadFeed(t, fmt.Sprint("added", index), "new: C 11:00, D 11:30")
+		fixture.reloadFeed(t, fmt.Sprint("added", index), "new: C 11:00, D 11:30")
 	}
 	readers.Wait()
 }
 
 func TestLegIDSurvivesReloadThatKeepsItsTrip(t *testing.T) {
-	f := newReloadFixture(t)
-	legID := findFirstItinerary(t, f.provider, "test:A", "test:B").Legs[0].ID
+	fixture := newReloadFixture(t)
+	legID := findFirstItinerary(t, fixture.provider, "test:A", "test:B").Legs[0].ID
 
-	f.reloadFeed(t, "test", "added: D 8:00, E 8:30\nold: C 9:30, A 10:00, B 10:30")
+	fixture.reloadFeed(t, "test", "added: D 8:00, E 8:30\nold: C 9:30, A 10:00, B 10:30")
 
-	assert.Equal(t, f.provider.GetLegStatus(legID), routing.LegStatus{State: routing.LegStateRunning})
+	assert.Equal(t, fixture.provider.GetLegStatus(legID), routing.LegStatus{State: routing.LegStateRunning})
 }
 
 func TestLegIsUnknownAfterItsTimesChange(t *testing.T) {
-	f := newReloadFixture(t)
-	legID := findFirstItinerary(t, f.provider, "test:A", "test:B").Legs[0].ID
+	fixture := newReloadFixture(t)
+	legID := findFirstItinerary(t, fixture.provider, "test:A", "test:B").Legs[0].ID
 
-	f.reloadFeed(t, "test", "old: A 9:55, B 10:30")
+	fixture.reloadFeed(t, "test", "old: A 9:55, B 10:30")
 
-	assert.Equal(t, f.provider.GetLegStatus(legID).State, routing.LegStateUnknown)
+	assert.Equal(t, fixture.provider.GetLegStatus(legID).State, routing.LegStateUnknown)
 }
 
 func TestTruncatedLegIDIsUnknown(t *testing.T) {
-	f := newReloadFixture(t)
-	legID := findFirstItinerary(t, f.provider, "test:A", "test:B").Legs[0].ID
+	fixture := newReloadFixture(t)
+	legID := findFirstItinerary(t, fixture.provider, "test:A", "test:B").Legs[0].ID
 
 	for length := range len(legID) {
-		assert.Equal(t, f.provider.GetLegStatus(legID[:length]).State, routing.LegStateUnknown)
+		assert.Equal(t, fixture.provider.GetLegStatus(legID[:length]).State, routing.LegStateUnknown)
 	}
 }

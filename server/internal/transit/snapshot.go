@@ -32,24 +32,24 @@ type schedule struct {
 }
 
 func newSchedule(feeds []feedState) *schedule {
-	s := &schedule{feeds: feeds, attribution: joinAttributions(feeds)}
+	result := &schedule{feeds: feeds, attribution: joinAttributions(feeds)}
 	var compiledFeeds []*timetable.Feed
 	for _, feed := range feeds {
 		if feed.compiled != nil {
 			compiledFeeds = append(compiledFeeds, feed.compiled)
-			s.fares = append(s.fares, feed.fares)
+			result.fares = append(result.fares, feed.fares)
 		}
 	}
-	s.timetable = timetable.New(compiledFeeds...)
-	s.scheduledPlanner = planner.New(s.timetable)
-	s.stops = listServedStops(s.timetable)
-	return s
+	result.timetable = timetable.New(compiledFeeds...)
+	result.scheduledPlanner = planner.New(result.timetable)
+	result.stops = listServedStops(result.timetable)
+	return result
 }
 
 func newEmptySnapshot(poller *realtime.Poller) *snapshot {
-	s := &snapshot{places: &placeIndex{}}
-	s.setSchedule(newSchedule(nil), poller)
-	return s
+	empty := &snapshot{places: &placeIndex{}}
+	empty.setSchedule(newSchedule(nil), poller)
+	return empty
 }
 
 func (s *snapshot) setSchedule(next *schedule, poller *realtime.Poller) {

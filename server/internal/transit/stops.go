@@ -13,17 +13,17 @@ func (p *Provider) ListStops() []routing.Stop {
 
 // FindNearestStop implements routing.Provider.
 func (p *Provider) FindNearestStop(position geo.Point) (routing.Stop, bool) {
-	t := p.current.Load().timetable
-	footpaths := t.ListFootpaths(position, timetable.MaxPlaceWalkMeters)
+	schedule := p.current.Load().timetable
+	footpaths := schedule.ListFootpaths(position, timetable.MaxPlaceWalkMeters)
 	if len(footpaths) == 0 {
 		return routing.Stop{}, false
 	}
-	return newStop(t.Stops[t.ChildStops[footpaths[0].ChildStop].Stop]), true
+	return newStop(schedule.Stops[schedule.ChildStops[footpaths[0].ChildStop].Stop]), true
 }
 
-func listServedStops(t *timetable.Timetable) []routing.Stop {
+func listServedStops(schedule *timetable.Timetable) []routing.Stop {
 	var stops []routing.Stop
-	for _, stop := range t.Stops {
+	for _, stop := range schedule.Stops {
 		if len(stop.Modes) > 0 {
 			stops = append(stops, newStop(stop))
 		}

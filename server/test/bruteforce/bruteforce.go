@@ -44,18 +44,18 @@ type search struct {
 // FindArrivalTimes returns, for each count from 0 to maxRideCount, the earliest arrival with at most
 // that many rides for a start at startTime or later. An arrival after endTime is Unreachable.
 func (n *Network) FindArrivalTimes(query Query, startTime, endTime int64, maxRideCount int) []int64 {
-	s := &search{Network: n, Query: query, startTime: startTime, endTime: endTime, isContinued: map[*run]bool{}}
+	state := &search{Network: n, Query: query, startTime: startTime, endTime: endTime, isContinued: map[*run]bool{}}
 	if n.components.isConnected(query) {
-		s.runs = n.listRuns(startTime, endTime, query.OnlyDate)
+		state.runs = n.listRuns(startTime, endTime, query.OnlyDate)
 	}
 	arrivalTimes := []int64{Unreachable}
 	for range maxRideCount {
-		s.rideAllRuns()
+		state.rideAllRuns()
 		earliest := arrivalTimes[len(arrivalTimes)-1]
 		for stop, egressSec := range query.EgressSec {
-			for _, a := range s.arrivals[stop] {
-				if a.time+egressSec <= endTime {
-					earliest = min(earliest, a.time+egressSec)
+			for _, alighting := range state.arrivals[stop] {
+				if alighting.time+egressSec <= endTime {
+					earliest = min(earliest, alighting.time+egressSec)
 				}
 			}
 		}
@@ -66,10 +66,10 @@ func (n *Network) FindArrivalTimes(query Query, startTime, endTime int64, maxRid
 
 func (s *search) rideAllRuns() {
 	s.nextArrivals = make([][]arrival, len(s.feed.Stops))
-	for _, r := range s.runs {
-		for position := range r.stops {
-			if stop := &r.stops[position]; s.canReach(r, stop) && stop.canBoard {
-				s.ride(r, position)
+	for _, run := range s.runs {
+		for position := range run.stops {
+			if stop := &run.stops[position]; s.canReach(run, stop) && stop.canBoard {
+				s.ride(run, position)
 				if len(s.Coverages) == 0 {
 					break
 				}
@@ -79,8 +79,8 @@ func (s *search) rideAllRuns() {
 	s.arrivals, s.nearbyArrivalTimes = s.nextArrivals, slices.Repeat([]int64{Unreachable}, len(s.feed.Stops))
 	for stop, arrivals := range s.arrivals {
 		earliest := Unreachable
-		for _, a := range arrivals {
-			earliest = min(earliest, a.time)
+		for _, alighting := range arrivals {
+			earliest = min(earliest, alighting.time)
 		}
 		for _, neighbor := range s.neighbors[stop] {
 			s.nearbyArrivalTimes[neighbor] = min(s.nearbyArrivalTimes[neighbor], earliest)
@@ -88,7 +88,7 @@ func (s *search) rideAllRuns() {
 	}
 }
 
-func (s *search) canReach(r *run, stop *runStop) bool {
+func (s *search) canReach(tripRun *run, stop *runStop) bool {
 	if s.arrivals == nil {
 		accessSec, found := s.AccessSec[stop.stop]
 		return found && s.startTime+accessSec <= stop.departure
@@ -97,8 +97,9 @@ func (s *search) canReach(r *run, stop *runStop) bool {
 		return false
 	}
 	for _, neighbor := range s.neighbors[stop.stop] {
-		for _, a := range s.arrivals[neighbor] {
-			if a.time <= stop.departure && a.time+s.GetTransferSec(neighbor, a.trip, stop.stop, r.trip) <= stop.departure {
+		for _, alighting := range s.arrivals[neighbor] {
+			if alighting.time <= stop.departure &&
+				alighting.time+s.GetTransferSec(neighbor, alighting.trip, stop.stop, tripRun.trip) <= stop.departure {
 				return true
 			}
 		}
@@ -106,22 +107,22 @@ func (s *search) canReach(r *run, stop *runStop) bool {
 	return false
 }
 
-func (s *search) ride(r *run, from int) {
-	for _, stop := range r.stops[from+1:] {
-		if stop.canAlight && stop.arrival <= s.endTime && s.isCovered(r, r.stops[from].stop, stop.stop) {
-			s.addArrival(stop.stop, arrival{stop.arrival, r.trip})
+func (s *search) ride(tripRun *run, from int) {
+	for _, stop := range tripRun.stops[from+1:] {
+		if stop.canAlight && stop.arrival <= s.endTime && s.isCovered(tripRun, tripRun.stops[from].stop, stop.stop) {
+			s.addArrival(stop.stop, arrival{time: stop.arrival, trip: tripRun.trip})
 		}
 	}
-	last := len(r.stops) - 1
-	if from == last || !s.isCovered(r, r.stops[from].stop, r.stops[last].stop) {
+	last := len(tripRun.stops) - 1
+	if from == last || !s.isCovered(tripRun, tripRun.stops[from].stop, tripRun.stops[last].stop) {
 		return
 	}
 	for _, rule := range s.feed.Transfers {
-		if rule.Type != gtfs.TransferInSeat || rule.FromTrip != r.trip {
+		if rule.Type != gtfs.TransferInSeat || rule.FromTrip != tripRun.trip {
 			continue
 		}
 		for _, next := range s.runs {
-			if next.trip == rule.ToTrip && s.isSameVehicle(r, next) && !s.isContinued[next] {
+			if next.trip == rule.ToTrip && s.isSameVehicle(tripRun, next) && !s.isContinued[next] {
 				s.isContinued[next] = true
 				s.ride(next, 0)
 			}
@@ -138,9 +139,9 @@ func (s *search) addArrival(stop gtfs.StopIndex, added arrival) {
 	}
 }
 
-func (s *search) isCovered(r *run, from, to gtfs.StopIndex) bool {
+func (s *search) isCovered(tripRun *run, from, to gtfs.StopIndex) bool {
 	return len(s.Coverages) == 0 || slices.ContainsFunc(s.Coverages, func(coverage routing.Coverage) bool {
-		mode := s.feed.Routes[s.feed.Trips[r.trip].Route].Mode
+		mode := s.feed.Routes[s.feed.Trips[tripRun.trip].Route].Mode
 		return coverage.CoversStop(mode, s.feed.Stops[from].Position) &&
 			coverage.CoversStop(mode, s.feed.Stops[to].Position)
 	})

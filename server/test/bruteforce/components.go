@@ -7,21 +7,21 @@ import "kinme.app/server/internal/transit/gtfs"
 type components []gtfs.StopIndex
 
 func newComponents(feed *gtfs.Feed, neighbors [][]gtfs.StopIndex) components {
-	c := make(components, len(feed.Stops))
-	for stop := range c {
-		c[stop] = gtfs.StopIndex(stop)
+	forest := make(components, len(feed.Stops))
+	for stop := range forest {
+		forest[stop] = gtfs.StopIndex(stop)
 	}
-	for stop := range gtfs.StopIndex(len(c)) {
+	for stop := range gtfs.StopIndex(len(forest)) {
 		for _, neighbor := range neighbors[stop] {
-			c[c.findRoot(neighbor)] = c.findRoot(stop)
+			forest[forest.findRoot(neighbor)] = forest.findRoot(stop)
 		}
 	}
 	for _, trip := range feed.Trips {
 		for _, stopTime := range trip.StopTimes {
-			c[c.findRoot(stopTime.Stop)] = c.findRoot(trip.StopTimes[0].Stop)
+			forest[forest.findRoot(stopTime.Stop)] = forest.findRoot(trip.StopTimes[0].Stop)
 		}
 	}
-	return c
+	return forest
 }
 
 func (c components) findRoot(stop gtfs.StopIndex) gtfs.StopIndex {

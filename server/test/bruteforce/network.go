@@ -26,31 +26,33 @@ type Network struct {
 
 // NewNetwork compares every pair of stops in feed. getChange may be nil.
 func NewNetwork(feed *gtfs.Feed, getChange ChangeSource) *Network {
-	n := &Network{feed: feed, getChange: getChange, runsByDate: map[clock.Date][]*run{}}
+	network := &Network{feed: feed, getChange: getChange, runsByDate: map[clock.Date][]*run{}}
 	for _, trip := range feed.Trips {
 		lastTime := int64(trip.StopTimes[len(trip.StopTimes)-1].Departure)
-		n.latestTimeSec = max(n.latestTimeSec, slices.Max(listStartOffsets(&trip))+lastTime)
+		network.latestTimeSec = max(network.latestTimeSec, slices.Max(listStartOffsets(&trip))+lastTime)
 	}
-	n.neighbors = make([][]gtfs.StopIndex, len(feed.Stops))
-	for a := range gtfs.StopIndex(len(feed.Stops)) {
-		n.neighbors[a] = append(n.neighbors[a], a)
-		for b := range a {
-			if n.isNeighbor(a, b) {
-				n.neighbors[a], n.neighbors[b] = append(n.neighbors[a], b), append(n.neighbors[b], a)
+	network.neighbors = make([][]gtfs.StopIndex, len(feed.Stops))
+	for first := range gtfs.StopIndex(len(feed.Stops)) {
+		network.neighbors[first] = append(network.neighbors[first], first)
+		for second := range first {
+			if network.isNeighbor(first, second) {
+				network.neighbors[first] = append(network.neighbors[first], second)
+				network.neighbors[second] = append(network.neighbors[second], first)
 			}
 		}
 	}
-	n.components = newComponents(feed, n.neighbors)
-	return n
+	network.components = newComponents(feed, network.neighbors)
+	return network
 }
 
-func (n *Network) isNeighbor(a, b gtfs.StopIndex) bool {
-	from, to := n.feed.Stops[a].Position, n.feed.Stops[b].Position
+func (n *Network) isNeighbor(first, second gtfs.StopIndex) bool {
+	from, to := n.feed.Stops[first].Position, n.feed.Stops[second].Position
 	if isWithinWalk(from, to, maxTransferMeters) {
 		return true
 	}
 	return slices.ContainsFunc(n.feed.Transfers, func(rule gtfs.Transfer) bool {
-		return n.isAt(a, rule.FromStop) && n.isAt(b, rule.ToStop) || n.isAt(b, rule.FromStop) && n.isAt(a, rule.ToStop)
+		return n.isAt(first, rule.FromStop) && n.isAt(second, rule.ToStop) ||
+			n.isAt(second, rule.FromStop) && n.isAt(first, rule.ToStop)
 	})
 }
 

@@ -41,9 +41,9 @@ func (n *Network) listRuns(startTime, endTime int64, onlyDate clock.Date) []*run
 		if !onlyDate.IsZero() && date != onlyDate {
 			continue
 		}
-		for _, r := range n.getRunsOn(date) {
-			if r.lastTime >= startTime && r.firstTime <= endTime {
-				runs = append(runs, r)
+		for _, run := range n.getRunsOn(date) {
+			if run.lastTime >= startTime && run.firstTime <= endTime {
+				runs = append(runs, run)
 			}
 		}
 	}
@@ -81,7 +81,7 @@ func listStartOffsets(trip *gtfs.Trip) []int64 {
 
 func (n *Network) newRun(trip gtfs.TripIndex, date clock.Date, baseTime int64) *run {
 	source := &n.feed.Trips[trip]
-	r := &run{trip: trip, serviceDate: date, stops: make([]runStop, len(source.StopTimes)), firstTime: Unreachable}
+	tripRun := &run{trip: trip, serviceDate: date, stops: make([]runStop, len(source.StopTimes)), firstTime: Unreachable}
 	for position, stopTime := range source.StopTimes {
 		var change Change
 		if n.getChange != nil && len(source.Frequencies) == 0 {
@@ -95,10 +95,10 @@ func (n *Network) newRun(trip gtfs.TripIndex, date clock.Date, baseTime int64) *
 			arrival:   baseTime + int64(stopTime.Arrival) + change.ArrivalDelaySec,
 			departure: baseTime + int64(stopTime.Departure) + change.DepartureDelaySec,
 		}
-		r.stops[position] = stop
-		r.firstTime, r.lastTime = min(r.firstTime, stop.arrival), max(r.lastTime, stop.departure)
+		tripRun.stops[position] = stop
+		tripRun.firstTime, tripRun.lastTime = min(tripRun.firstTime, stop.arrival), max(tripRun.lastTime, stop.departure)
 	}
-	return r
+	return tripRun
 }
 
 func (n *Network) isSameVehicle(from, to *run) bool {

@@ -34,24 +34,24 @@ type generator struct {
 // CreateRandomText returns a timetable with loops, overtaking, dwell times, times past 24:00, several
 // calendars, frequencies, boarding restrictions, in-seat transfers and every kind of transfer rule.
 func CreateRandomText(random *rand.Rand) string {
-	g := &generator{Rand: random}
-	g.WriteString(randomTextHeader)
+	result := &generator{Rand: random}
+	result.WriteString(randomTextHeader)
 	for _, stopID := range RandomStopIDs {
 		parentID := map[string]string{"B": "Bstation", "B+50": "Bstation"}[stopID]
-		fmt.Fprintf(g, "stops stop_id=%s parent_station=%s\n", stopID, parentID)
+		fmt.Fprintf(result, "stops stop_id=%s parent_station=%s\n", stopID, parentID)
 	}
-	for index := range 4 + g.IntN(8) {
-		g.addRoute(fmt.Sprintf("R%d", index))
+	for index := range 4 + result.IntN(8) {
+		result.addRoute(fmt.Sprintf("R%d", index))
 	}
-	for range g.IntN(8) {
-		g.addContinuation()
+	for range result.IntN(8) {
+		result.addContinuation()
 	}
-	for index := range g.IntN(16) {
-		g.addTransferRule(index)
+	for index := range result.IntN(16) {
+		result.addTransferRule(index)
 	}
-	fmt.Fprintln(g, "frequencies trip_id=headway start_time=22:00:00 end_time=25:00:00 headway_secs=2400")
-	fmt.Fprintf(g, "headway: %s 8:00, %s 8:20\n", Pick(random, RandomStopIDs...), Pick(random, RandomStopIDs...))
-	return g.String()
+	fmt.Fprintln(result, "frequencies trip_id=headway start_time=22:00:00 end_time=25:00:00 headway_secs=2400")
+	fmt.Fprintf(result, "headway: %s 8:00, %s 8:20\n", Pick(random, RandomStopIDs...), Pick(random, RandomStopIDs...))
+	return result.String()
 }
 
 // Pick returns one of values.

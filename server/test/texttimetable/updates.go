@@ -27,15 +27,15 @@ func NewDelays(delayMinutes ...int) timetable.RunUpdate {
 }
 
 // NewOverlay returns the overlay of updates on a timetable from New.
-func NewOverlay(t *timetable.Timetable, updates Updates) *timetable.Overlay {
+func NewOverlay(schedule *timetable.Timetable, updates Updates) *timetable.Overlay {
 	updatesByRun := map[timetable.Run]timetable.RunUpdate{}
 	for tripID, update := range updates {
-		updatesByRun[GetRun(t, tripID)] = update
+		updatesByRun[GetRun(schedule, tripID)] = update
 	}
-	return timetable.NewOverlay(t, updatesByRun)
+	return timetable.NewOverlay(schedule, updatesByRun)
 }
 
 // GetRun returns the run on DefaultDate of a trip in a timetable from New.
-func GetRun(t *timetable.Timetable, tripID string) timetable.Run {
-	return timetable.Run{Trip: t.FindTrips(timetable.FormatID(FeedID, tripID))[0], ServiceDate: DefaultDate}
+func GetRun(schedule *timetable.Timetable, tripID string) timetable.Run {
+	return timetable.Run{Trip: schedule.FindTrips(timetable.FormatID(FeedID, tripID))[0], ServiceDate: DefaultDate}
 }

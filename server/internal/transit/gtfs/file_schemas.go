@@ -38,30 +38,66 @@ type fileSchema struct {
 
 // fileSchemas is in reading order: a file refers only to files above it.
 var fileSchemas = []fileSchema{
-	{"translations.txt", supplementary, MaxRowCount, (*loader).readTranslations, "translation"},
-	{"feed_info.txt", supplementary, MaxRowCount, (*loader).readFeedInfo, "feed_publisher_name"},
-	{"attributions.txt", supplementary, MaxRowCount, (*loader).readAttributions, "organization_name"},
-	{agencyFile, required, MaxRowCount, (*loader).readAgencies, "agency_name"},
-	{stopsFile, required, MaxRowCount, (*loader).readStops, "stop_id stop_name stop_lat stop_lon"},
-	{routesFile, required, MaxRowCount, (*loader).readRoutes, "route_id route_type"},
 	{
-		calendarFile, optional, MaxRowCount, (*loader).readCalendar,
-		"service_id monday tuesday wednesday thursday friday saturday sunday start_date end_date",
+		name: "translations.txt", necessity: supplementary, maxRowCount: MaxRowCount, read: (*loader).readTranslations,
+		requiredColumns: "translation",
 	},
-	{calendarDatesFile, optional, MaxRowCount, (*loader).readCalendarDates, "service_id date exception_type"},
 	{
-		shapesFile, supplementary, MaxLargeFileRowCount, (*loader).readShapes,
-		"shape_id shape_pt_lat shape_pt_lon shape_pt_sequence",
+		name: "feed_info.txt", necessity: supplementary, maxRowCount: MaxRowCount, read: (*loader).readFeedInfo,
+		requiredColumns: "feed_publisher_name",
 	},
-	{tripsFile, required, MaxRowCount, (*loader).readTrips, "route_id service_id trip_id"},
 	{
-		stopTimesFile, required, MaxLargeFileRowCount, (*loader).readStopTimes,
-		"trip_id arrival_time departure_time stop_id stop_sequence",
+		name: "attributions.txt", necessity: supplementary, maxRowCount: MaxRowCount, read: (*loader).readAttributions,
+		requiredColumns: "organization_name",
 	},
-	{"frequencies.txt", optional, MaxRowCount, (*loader).readFrequencies, "trip_id start_time end_time headway_secs"},
-	{"transfers.txt", optional, MaxRowCount, (*loader).readTransfers, "transfer_type"},
-	{fareAttributesFile, supplementary, MaxRowCount, (*loader).readFares, "fare_id price currency_type"},
-	{fareRulesFile, supplementary, MaxLargeFileRowCount, (*loader).readFareRules, "fare_id"},
+	{
+		name: agencyFile, necessity: required, maxRowCount: MaxRowCount, read: (*loader).readAgencies,
+		requiredColumns: "agency_name",
+	},
+	{
+		name: stopsFile, necessity: required, maxRowCount: MaxRowCount, read: (*loader).readStops,
+		requiredColumns: "stop_id stop_name stop_lat stop_lon",
+	},
+	{
+		name: routesFile, necessity: required, maxRowCount: MaxRowCount, read: (*loader).readRoutes,
+		requiredColumns: "route_id route_type",
+	},
+	{
+		name: calendarFile, necessity: optional, maxRowCount: MaxRowCount, read: (*loader).readCalendar,
+		requiredColumns: "service_id monday tuesday wednesday thursday friday saturday sunday start_date end_date",
+	},
+	{
+		name: calendarDatesFile, necessity: optional, maxRowCount: MaxRowCount, read: (*loader).readCalendarDates,
+		requiredColumns: "service_id date exception_type",
+	},
+	{
+		name: shapesFile, necessity: supplementary, maxRowCount: MaxLargeFileRowCount, read: (*loader).readShapes,
+		requiredColumns: "shape_id shape_pt_lat shape_pt_lon shape_pt_sequence",
+	},
+	{
+		name: tripsFile, necessity: required, maxRowCount: MaxRowCount, read: (*loader).readTrips,
+		requiredColumns: "route_id service_id trip_id",
+	},
+	{
+		name: stopTimesFile, necessity: required, maxRowCount: MaxLargeFileRowCount, read: (*loader).readStopTimes,
+		requiredColumns: "trip_id arrival_time departure_time stop_id stop_sequence",
+	},
+	{
+		name: "frequencies.txt", necessity: optional, maxRowCount: MaxRowCount, read: (*loader).readFrequencies,
+		requiredColumns: "trip_id start_time end_time headway_secs",
+	},
+	{
+		name: "transfers.txt", necessity: optional, maxRowCount: MaxRowCount, read: (*loader).readTransfers,
+		requiredColumns: "transfer_type",
+	},
+	{
+		name: fareAttributesFile, necessity: supplementary, maxRowCount: MaxRowCount, read: (*loader).readFares,
+		requiredColumns: "fare_id price currency_type",
+	},
+	{
+		name: fareRulesFile, necessity: supplementary, maxRowCount: MaxLargeFileRowCount, read: (*loader).readFareRules,
+		requiredColumns: "fare_id",
+	},
 }
 
 func isSupplementary(fileName string) bool {

@@ -86,25 +86,25 @@ func loadFiles(files []sourceFile) (*Feed, error) {
 	if err := checkFiles(filesByName); err != nil {
 		return nil, err
 	}
-	l := newLoader()
+	feedLoader := newLoader()
 	for _, schema := range fileSchemas {
 		file, exists := filesByName[schema.name]
 		if !exists {
 			continue
 		}
-		if err := l.readFile(file, schema); err != nil {
+		if err := feedLoader.readFile(file, schema); err != nil {
 			if schema.necessity != supplementary || errors.Is(err, ErrLimitExceeded) {
 				return nil, fmt.Errorf("%s: %w", schema.name, err)
 			}
-			l.reportUnreadableFile(schema.name, err)
+			feedLoader.reportUnreadableFile(schema.name, err)
 		}
 	}
-	l.removeIncompleteTrips()
-	l.feed.Problems, l.feed.ProblemCount = l.problems.problems, l.problems.totalCount
-	if first, _ := l.feed.GetCalendarRange(); first.IsZero() {
-		return nil, &NoServiceError{l.feed.Problems, l.feed.ProblemCount}
+	feedLoader.removeIncompleteTrips()
+	feedLoader.feed.Problems, feedLoader.feed.ProblemCount = feedLoader.problems.problems, feedLoader.problems.totalCount
+	if first, _ := feedLoader.feed.GetCalendarRange(); first.IsZero() {
+		return nil, &NoServiceError{Problems: feedLoader.feed.Problems, ProblemCount: feedLoader.feed.ProblemCount}
 	}
-	return l.feed, nil
+	return feedLoader.feed, nil
 }
 
 // checkFiles refuses a feed for missing or oversized files before any is read.

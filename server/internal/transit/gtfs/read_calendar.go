@@ -67,7 +67,13 @@ func (l *loader) reportRemovalOnlyServices(firstRowByID map[string]int) {
 	for _, service := range l.feed.Services {
 		if first, _ := service.GetDateRange(); first.IsZero() && service.Start.IsZero() {
 			const message = "has only removed dates and is not in " + calendarFile
-			l.problems.add(Problem{calendarDatesFile, firstRowByID[service.ID], "service_id", service.ID, message})
+			l.problems.add(Problem{
+				File:    calendarDatesFile,
+				Row:     firstRowByID[service.ID],
+				Field:   "service_id",
+				Value:   service.ID,
+				Message: message,
+			})
 		}
 	}
 }

@@ -48,8 +48,8 @@ func (l *loader) readFrequencies(rows *table) {
 
 // insertFrequency keeps trip.Frequencies sorted. It returns false for an overlapping period.
 func insertFrequency(trip *Trip, frequency Frequency) bool {
-	index, _ := slices.BinarySearchFunc(trip.Frequencies, frequency, func(a, b Frequency) int {
-		return cmp.Compare(a.Start, b.Start)
+	index, _ := slices.BinarySearchFunc(trip.Frequencies, frequency, func(left, right Frequency) int {
+		return cmp.Compare(left.Start, right.Start)
 	})
 	if (index > 0 && trip.Frequencies[index-1].End > frequency.Start) ||
 		(index < len(trip.Frequencies) && trip.Frequencies[index].Start < frequency.End) {

@@ -49,12 +49,18 @@ func (l *loader) readShapes(rows *table) {
 
 func (l *loader) addShape(id string, points []shapePoint) {
 	if len(points) < 2 {
-		l.problems.add(Problem{shapesFile, int(points[0].row), "shape_id", id, "must have at least 2 valid points"})
+		l.problems.add(Problem{
+			File:    shapesFile,
+			Row:     int(points[0].row),
+			Field:   "shape_id",
+			Value:   id,
+			Message: "must have at least 2 valid points",
+		})
 		l.shapeIDs.setIndex(id, None)
 		return
 	}
-	slices.SortFunc(points, func(a, b shapePoint) int {
-		return cmp.Or(cmp.Compare(a.sequence, b.sequence), cmp.Compare(a.row, b.row))
+	slices.SortFunc(points, func(left, right shapePoint) int {
+		return cmp.Or(cmp.Compare(left.sequence, right.sequence), cmp.Compare(left.row, right.row))
 	})
 	shape := Shape{ID: id, Points: make([]geo.Point, len(points))}
 	for index, point := range points {

@@ -35,7 +35,7 @@ func (l *loader) readStops(rows *table) {
 		stop.ID = l.stopIDs.defineID(rows, id, len(l.feed.Stops))
 		if rows.isRowValid {
 			l.feed.Stops = append(l.feed.Stops, stop)
-			references = append(references, stopReferences{rows.lineNumber, parentID, nameKey})
+			references = append(references, stopReferences{row: rows.lineNumber, parentID: parentID, nameKey: nameKey})
 			// Feeds often translate a child stop but not its station, or a headsign of the same name.
 			l.translations.shareTranslation(nameKey)
 		}
@@ -75,6 +75,12 @@ func (l *loader) resolveParent(stop *Stop, reference stopReferences) StopIndex {
 	default:
 		return parent
 	}
-	l.problems.add(Problem{stopsFile, reference.row, "parent_station", reference.parentID, message})
+	l.problems.add(Problem{
+		File:    stopsFile,
+		Row:     reference.row,
+		Field:   "parent_station",
+		Value:   reference.parentID,
+		Message: message,
+	})
 	return None
 }

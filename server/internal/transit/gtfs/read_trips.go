@@ -30,7 +30,13 @@ func (l *loader) removeIncompleteTrips() {
 	trips := l.feed.Trips[:0]
 	for index, trip := range l.feed.Trips {
 		if len(trip.StopTimes) < 2 {
-			l.problems.add(Problem{tripsFile, l.tripRows[index], "trip_id", trip.ID, "must have at least 2 valid stop times"})
+			l.problems.add(Problem{
+				File:    tripsFile,
+				Row:     l.tripRows[index],
+				Field:   "trip_id",
+				Value:   trip.ID,
+				Message: "must have at least 2 valid stop times",
+			})
 			newIndices[index] = None
 			continue
 		}

@@ -23,7 +23,11 @@ type sourceFile struct {
 func listZipFiles(archive *zip.Reader) []sourceFile {
 	files := make([]sourceFile, len(archive.File))
 	for index, file := range archive.File {
-		files[index] = sourceFile{strings.ReplaceAll(file.Name, `\`, "/"), file.UncompressedSize64, file.Open}
+		files[index] = sourceFile{
+			path:      strings.ReplaceAll(file.Name, `\`, "/"),
+			sizeBytes: file.UncompressedSize64,
+			open:      file.Open,
+		}
 	}
 	return files
 }
@@ -48,7 +52,7 @@ func listDirectoryFiles(fileSystem fs.FS, directory string, maxDepth int) ([]sou
 			return nil, err
 		case info.Mode().IsRegular():
 			open := func() (io.ReadCloser, error) { return fileSystem.Open(filePath) }
-			files = append(files, sourceFile{filePath, uint64(info.Size()), open})
+			files = append(files, sourceFile{path: filePath, sizeBytes: uint64(info.Size()), open: open})
 		case info.IsDir() && maxDepth > 0:
 			nestedFiles, err := listDirectoryFiles(fileSystem, filePath, maxDepth-1)
 			if err != nil {

@@ -16,7 +16,7 @@ func (l *loader) orderStopTimes(stopTimes []StopTime) []StopTime {
 	if isOrdered(stopTimes) {
 		return stopTimes
 	}
-	slices.SortStableFunc(stopTimes, func(a, b StopTime) int { return cmp.Compare(a.Sequence, b.Sequence) })
+	slices.SortStableFunc(stopTimes, func(left, right StopTime) int { return cmp.Compare(left.Sequence, right.Sequence) })
 	return l.trimBlankTimes(l.removeDecreasingTimes(l.removeDuplicateSequences(stopTimes)))
 }
 
@@ -104,5 +104,5 @@ func (l *loader) trimBlankTimes(stopTimes []StopTime) []StopTime {
 }
 
 func (l *loader) reportStopTime(stopTime StopTime, field, value, message string) {
-	l.problems.add(Problem{stopTimesFile, int(stopTime.Row), field, value, message})
+	l.problems.add(Problem{File: stopTimesFile, Row: int(stopTime.Row), Field: field, Value: value, Message: message})
 }

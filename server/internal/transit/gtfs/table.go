@@ -75,7 +75,7 @@ func (t *table) hasColumn(name string) bool {
 }
 
 func (t *table) findColumn(name string) column {
-	return column{name, slices.Index(t.header, name)}
+	return column{name: name, index: slices.Index(t.header, name)}
 }
 
 // readRow advances to the next row that is well-formed and not blank.
@@ -121,7 +121,13 @@ func (t *table) reportRow(message string) {
 
 // reportValue records a problem and keeps the row.
 func (t *table) reportValue(field column, message string) {
-	t.problems.add(Problem{t.fileName, t.lineNumber, field.name, t.getValue(field), message})
+	t.problems.add(Problem{
+		File:    t.fileName,
+		Row:     t.lineNumber,
+		Field:   field.name,
+		Value:   t.getValue(field),
+		Message: message,
+	})
 }
 
 // rejectValue records a problem and marks the row as invalid.

@@ -15,20 +15,22 @@ func (b *bounds) admits(time, remaining seconds) bool { return time+remaining < 
 
 // newStaticBounds returns the bounds for durations that hold at any time.
 func newStaticBounds(endTime seconds, durations []seconds) bounds {
-	b := bounds{endTime: endTime, beforeBoarding: durations}
-	for round := range b.afterAlighting {
-		b.afterAlighting[round] = durations
+	result := bounds{endTime: endTime, beforeBoarding: durations}
+	for round := range result.afterAlighting {
+		result.afterAlighting[round] = durations
 	}
-	return b
+	return result
 }
 
-// newReverseBounds returns the bounds for retracing an outcome of the finished search s in the
-// opposite direction. They admit only the labels that s reached in time with the remaining rides,
+// newReverseBounds returns the bounds for retracing an outcome of the search finished in the
+// opposite direction. They admit only the labels that it reached in time with the remaining rides,
 // which leaves little but the journeys themselves.
-func newReverseBounds(s *search, rideCount int) bounds {
-	b := bounds{endTime: 1 - s.startTime, beforeBoarding: s.arrivalTimes, offset: s.startTime}
+func newReverseBounds(finished *search, rideCount int) bounds {
+	// A label of finished is its start time plus the duration from its source, hence the offset. The
+	// opposite search must end at the negated start time, and endTime is exclusive.
+	result := bounds{endTime: 1 - finished.startTime, beforeBoarding: finished.arrivalTimes, offset: finished.startTime}
 	for round := 1; round <= rideCount; round++ {
-		b.afterAlighting[round] = s.rounds[rideCount-round].readyTimes
+		result.afterAlighting[round] = finished.rounds[rideCount-round].readyTimes
 	}
-	return b
+	return result
 }

@@ -18,30 +18,39 @@ type calendar struct {
 	onlyDate      clock.Date
 }
 
-func listScheduledCalendars(t *timetable.Timetable) []calendar {
-	calendars := make([]calendar, len(t.Services))
+func listScheduledCalendars(schedule *timetable.Timetable) []calendar {
+	calendars := make([]calendar, len(schedule.Services))
 	for index := range calendars {
 		calendars[index].service = timetable.ServiceIndex(index)
 	}
 	return calendars
 }
 
-// daySet is a bit set of the days from -maxDay to maxDay, counted from the query's date.
+// daySet is a bit set of the days from -maxDay to maxDay, counted from the query's date. Bit 0 is
+// day -maxDay, and bit 63 is unused.
 type daySet uint64
 
-const maxDay = 31
+const (
+	maxDay         = 31
+	allDays daySet = 1<<(2*maxDay+1) - 1
+)
 
-// newDaySet returns the set of one day, or the empty set if day is out of range.
-func newDaySet(day int32) daySet { return 1 << uint32(day+maxDay) }
+// newDaySet returns the set of one day, or the empty set if day is out of range: Go shifts by
+// 64 or more to 0, and a negative bit index converts to such a count.
+func newDaySet(day int32) daySet { return 1 << uint32(day+maxDay) & allDays }
 
 func (s daySet) contains(day int32) bool { return s&newDaySet(day) != 0 }
 
+// getFirst returns a day after maxDay for the empty set.
 func (s daySet) getFirst() int32 { return int32(bits.TrailingZeros64(uint64(s))) - maxDay }
 
+// getLast returns a day before -maxDay for the empty set.
 func (s daySet) getLast() int32 { return int32(bits.Len64(uint64(s))) - 1 - maxDay }
 
-func (s daySet) orient(d direction) daySet {
-	if d == backward {
+// orient negates every day for a backward search. Reversing moves the unused bit 63 to bit 0, and the
+// shift removes it.
+func (s daySet) orient(searchDirection direction) daySet {
+	if searchDirection == backward {
 		return daySet(bits.Reverse64(uint64(s)) >> 1)
 	}
 	return s
@@ -70,12 +79,12 @@ func (p *Planner) listCalendarDays(date clock.Date, firstDay, lastDay int32) []d
 			}
 		}
 	}
-	for index, c := range p.calendars {
-		days[index] = days[c.service]
-		if !c.onlyDate.IsZero() {
-			days[index] &= newDaySet(int32(c.onlyDate.DaysSince(date)))
+	for index, serviceCalendar := range p.calendars {
+		days[index] = days[serviceCalendar.service]
+		if !serviceCalendar.onlyDate.IsZero() {
+			days[index] &= newDaySet(int32(serviceCalendar.onlyDate.DaysSince(date)))
 		}
-		for _, excluded := range c.excludedDates {
+		for _, excluded := range serviceCalendar.excludedDates {
 			days[index] &^= newDaySet(int32(excluded.DaysSince(date)))
 		}
 	}
@@ -87,14 +96,14 @@ type activeDays struct {
 	byCalendar, byPattern []daySet
 }
 
-func newActiveDays(n *network, calendarDays []daySet) activeDays {
-	active := activeDays{make([]daySet, len(calendarDays)), make([]daySet, len(n.patterns))}
+func newActiveDays(oriented *network, calendarDays []daySet) activeDays {
+	active := activeDays{byCalendar: make([]daySet, len(calendarDays)), byPattern: make([]daySet, len(oriented.patterns))}
 	for index, days := range calendarDays {
-		active.byCalendar[index] = days.orient(n.direction)
+		active.byCalendar[index] = days.orient(oriented.direction)
 	}
-	for index := range n.patterns {
-		for _, c := range n.patterns[index].distinctCalendars {
-			active.byPattern[index] |= active.byCalendar[c]
+	for index := range oriented.patterns {
+		for _, patternCalendar := range oriented.patterns[index].distinctCalendars {
+			active.byPattern[index] |= active.byCalendar[patternCalendar]
 		}
 	}
 	return active

@@ -20,7 +20,7 @@ func (r *request) collectJourneys(ctx context.Context, pairs []terminalPair, jou
 		if err := ctx.Err(); err != nil {
 			return nil, err
 		}
-		next := slices.MinFunc(cursors, func(a, b *cursor) int { return cmp.Compare(a.time, b.time) })
+		next := slices.MinFunc(cursors, func(left, right *cursor) int { return cmp.Compare(left.time, right.time) })
 		if next.time >= r.horizon || countStartsBefore(filterJourneys(journeys), next.time) >= MaxItineraryCount {
 			break
 		}
@@ -31,8 +31,8 @@ func (r *request) collectJourneys(ctx context.Context, pairs []terminalPair, jou
 
 func countStartsBefore(journeys []*journey, time seconds) int {
 	count := 0
-	for _, j := range journeys {
-		if j.startTime < time {
+	for _, candidate := range journeys {
+		if candidate.startTime < time {
 			count++
 		}
 	}

@@ -9,9 +9,10 @@ func (s *search) scanContinuations(current boardingIndex) {
 	if later.previous != noBoarding {
 		return
 	}
-	p := &s.network.patterns[later.pattern]
-	for later.run.day++; p.getTimes(later.run).getArrival(p.getLastPosition()) < s.bounds.endTime; later.run.day++ {
-		if s.days.byCalendar[p.rows[0].calendar].contains(later.run.day) {
+	pattern := &s.network.patterns[later.pattern]
+	lastPosition := pattern.getLastPosition()
+	for later.run.day++; pattern.getTimes(later.run).getArrival(lastPosition) < s.bounds.endTime; later.run.day++ {
+		if s.days.byCalendar[pattern.rows[0].calendar].contains(later.run.day) {
 			s.stayOnBoard(s.addBoarding(later))
 		}
 	}
@@ -19,9 +20,9 @@ func (s *search) scanContinuations(current boardingIndex) {
 
 func (s *search) stayOnBoard(current boardingIndex) {
 	from := s.boardings[current]
-	p := &s.network.patterns[from.pattern]
-	arrivalTime := p.getTimes(from.run).getArrival(p.getLastPosition())
-	for _, link := range p.continuations {
+	pattern := &s.network.patterns[from.pattern]
+	arrivalTime := pattern.getTimes(from.run).getArrival(pattern.getLastPosition())
+	for _, link := range pattern.continuations {
 		nextRun := run{day: from.run.day + link.dayOffset}
 		for _, index := range s.network.continuedPatterns[link.trip] {
 			next := &s.network.patterns[index]
@@ -36,10 +37,11 @@ func (s *search) stayOnBoard(current boardingIndex) {
 
 func (s *search) scanContinuedRun(current boardingIndex) {
 	index := s.boardings[current].pattern
-	p := &s.network.patterns[index]
+	pattern := &s.network.patterns[index]
 	for coverageIndex := range s.coverages {
-		if c := &s.coverages[coverageIndex]; c.includesMode(p) && c.includesNode[p.stops[0].Node] {
-			s.scanPattern(index, 1, current, c)
+		passCoverage := &s.coverages[coverageIndex]
+		if passCoverage.includesMode(pattern) && passCoverage.includesNode[pattern.stops[0].Node] {
+			s.scanPattern(index, 1, current, passCoverage)
 		}
 	}
 }

@@ -13,47 +13,47 @@ const throughTrainText = `
 	transfers from_trip_id=T1 to_trip_id=T2 transfer_type=4`
 
 func TestInSeatTransferIsNotCountedAsTransfer(t *testing.T) {
-	f := newFixture(t, throughTrainText)
+	fixture := newFixture(t, throughTrainText)
 
-	actual := f.findItineraries(t, f.parseQuery(t, "A to C at 08:00"))[0]
+	actual := fixture.findItineraries(t, fixture.parseQuery(t, "A to C at 08:00"))[0]
 
-	assert.Equal(t, f.formatItinerary(actual), "09:30 A -T1- B =T2= C 10:30")
+	assert.Equal(t, fixture.formatItinerary(actual), "09:30 A -T1- B =T2= C 10:30")
 	assert.Equal(t, actual.TransferCount, 0)
 }
 
 func TestInSeatTransferIsFoundWithArriveBy(t *testing.T) {
-	f := newFixture(t, throughTrainText)
+	fixture := newFixture(t, throughTrainText)
 
-	actual := f.planJourney(t, "A to C by 11:00")
+	actual := fixture.planJourney(t, "A to C by 11:00")
 
 	assertFirst(t, actual, "09:30 A -T1- B =T2= C 10:30")
 }
 
 func TestInSeatTransferContinuesOnNextServiceDate(t *testing.T) {
-	f := newFixture(t, `
+	fixture := newFixture(t, `
 		T1: A 23:30, B 24:10
 		T2: B 0:10, C 0:40
 		transfers from_trip_id=T1 to_trip_id=T2 transfer_type=4`)
 
-	actual := f.planJourney(t, "A to C at 23:00")
+	actual := fixture.planJourney(t, "A to C at 23:00")
 
 	assertFirst(t, actual, "23:30 A -T1- B =T2= C 05-15 00:40")
 }
 
 func TestDelayCarriesOverToContinuation(t *testing.T) {
-	f := newFixture(t, throughTrainText)
-	f.applyUpdates(texttimetable.Updates{"T1": texttimetable.NewDelays(6, 6)})
+	fixture := newFixture(t, throughTrainText)
+	fixture.applyUpdates(texttimetable.Updates{"T1": texttimetable.NewDelays(6, 6)})
 
-	actual := f.planJourney(t, "A to C at 08:00")
+	actual := fixture.planJourney(t, "A to C at 08:00")
 
 	assertFirst(t, actual, "09:36 A -T1- B =T2= C 10:35")
 }
 
 func TestCancelledContinuationIsNotOffered(t *testing.T) {
-	f := newFixture(t, throughTrainText)
-	f.applyUpdates(texttimetable.Updates{"T2": {Cancelled: true}})
+	fixture := newFixture(t, throughTrainText)
+	fixture.applyUpdates(texttimetable.Updates{"T2": {Cancelled: true}})
 
-	actual := f.planJourney(t, "A to C at 08:00")
+	actual := fixture.planJourney(t, "A to C at 08:00")
 
 	assertFirst(t, actual, "05-15 09:30 A -T1- B =T2= C 05-15 10:30")
 }

@@ -14,11 +14,11 @@ type coverage struct {
 	includesNode []bool
 }
 
-func newUnrestrictedCoverage(t *timetable.Timetable) coverage {
+func newUnrestrictedCoverage(schedule *timetable.Timetable) coverage {
 	return coverage{
 		includesBus:   true,
 		includesTrain: true,
-		includesNode:  slices.Repeat([]bool{true}, len(t.Nodes)),
+		includesNode:  slices.Repeat([]bool{true}, len(schedule.Nodes)),
 	}
 }
 
@@ -42,13 +42,14 @@ func (p *Planner) resolveCoverages(sources []routing.Coverage) []coverage {
 	return coverages
 }
 
-func (c *coverage) includesMode(p *pattern) bool {
-	return p.isTrain && c.includesTrain || !p.isTrain && c.includesBus
+func (c *coverage) includesMode(tripPattern *pattern) bool {
+	return tripPattern.isTrain && c.includesTrain || !tripPattern.isTrain && c.includesBus
 }
 
 // isRideCovered reports whether one coverage includes the pattern's mode and the stops at both positions.
-func isRideCovered(coverages []coverage, p *pattern, from, to int32) bool {
-	return slices.ContainsFunc(coverages, func(c coverage) bool {
-		return c.includesMode(p) && c.includesNode[p.stops[from].Node] && c.includesNode[p.stops[to].Node]
+func isRideCovered(coverages []coverage, tripPattern *pattern, from, to int32) bool {
+	return slices.ContainsFunc(coverages, func(passCoverage coverage) bool {
+		return passCoverage.includesMode(tripPattern) &&
+			passCoverage.includesNode[tripPattern.stops[from].Node] && passCoverage.includesNode[tripPattern.stops[to].Node]
 	})
 }

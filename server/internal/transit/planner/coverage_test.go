@@ -19,41 +19,41 @@ func newCoverage(mode routing.Mode, firstStop, lastStop string) routing.Coverage
 }
 
 func TestPassOnlySearchFindsSlowerCoveredRoute(t *testing.T) {
-	f := newFixture(t, trainAndBusText)
-	query := f.parseQuery(t, "A to C at 08:00")
+	fixture := newFixture(t, trainAndBusText)
+	query := fixture.parseQuery(t, "A to C at 08:00")
 	query.Coverages = []routing.Coverage{newCoverage(routing.ModeBus, "A", "C")}
 
-	actual := f.planQuery(t, query)
+	actual := fixture.planQuery(t, query)
 
 	assertFirst(t, actual, "09:00 A -bus1- B -bus2- C 10:30")
 }
 
 func TestPassesCombineAcrossLegs(t *testing.T) {
-	f := newFixture(t, trainAndBusText)
-	query := f.parseQuery(t, "A to C at 08:00")
+	fixture := newFixture(t, trainAndBusText)
+	query := fixture.parseQuery(t, "A to C at 08:00")
 	query.Coverages = []routing.Coverage{newCoverage(routing.ModeTrain, "A", "B"), newCoverage(routing.ModeBus, "B", "C")}
 
-	actual := f.planQuery(t, query)
+	actual := fixture.planQuery(t, query)
 
 	assertFirst(t, actual, "09:10 A -train- B -bus2- C 10:30")
 }
 
 func TestPassesDoNotCombineWithinOneLeg(t *testing.T) {
-	f := newFixture(t, "T1: A 9:00, C 9:30")
-	query := f.parseQuery(t, "A to C at 08:00")
+	fixture := newFixture(t, "T1: A 9:00, C 9:30")
+	query := fixture.parseQuery(t, "A to C at 08:00")
 	query.Coverages = []routing.Coverage{newCoverage(routing.ModeBus, "A", "B"), newCoverage(routing.ModeBus, "B", "C")}
 
-	actual := f.planQuery(t, query)
+	actual := fixture.planQuery(t, query)
 
 	assert.Equal(t, actual, nil)
 }
 
 func TestCoveredLegMayPassOutsideArea(t *testing.T) {
-	f := newFixture(t, "T1: A 9:00, D 9:30, B 10:00")
-	query := f.parseQuery(t, "A to B at 08:00")
+	fixture := newFixture(t, "T1: A 9:00, D 9:30, B 10:00")
+	query := fixture.parseQuery(t, "A to B at 08:00")
 	query.Coverages = []routing.Coverage{newCoverage(routing.ModeBus, "A", "B")}
 
-	actual := f.planQuery(t, query)
+	actual := fixture.planQuery(t, query)
 
 	assertFirst(t, actual, "09:00 A -T1- B 10:00")
 }

@@ -17,35 +17,43 @@ type cursor struct {
 
 func (r *request) newCursor(terminals terminalPair) *cursor {
 	_, target := orientPair(r.direction, terminals.origin, terminals.destination)
-	return &cursor{terminals, r.startTime, r.getNetwork(-r.direction).listLeastDurations(target)}
+	return &cursor{
+		terminals:      terminals,
+		time:           r.startTime,
+		leastDurations: r.getNetwork(-r.direction).listLeastDurations(target),
+	}
 }
 
 // findOutcomes runs the outward search: for the earliest arrivals, or with ArriveBy the latest departures.
-func (r *request) findOutcomes(c *cursor) []outcome {
-	input := r.newSearchInput(r.direction, c.terminals, c.time)
-	input.bounds = newStaticBounds(r.horizon, c.leastDurations)
+func (r *request) findOutcomes(searchCursor *cursor) []outcome {
+	input := r.newSearchInput(r.direction, searchCursor.terminals, searchCursor.time)
+	input.bounds = newStaticBounds(r.horizon, searchCursor.leastDurations)
 	return r.outward.run(input)
 }
 
 // findOutcomesOnce searches without lower bounds, which cost more than they save in a single search.
 func (r *request) findOutcomesOnce(terminals terminalPair) []outcome {
-	return r.findOutcomes(&cursor{terminals, r.startTime, make([]seconds, len(r.timetable.Nodes))})
+	return r.findOutcomes(&cursor{
+		terminals:      terminals,
+		time:           r.startTime,
+		leastDurations: make([]seconds, len(r.timetable.Nodes)),
+	})
 }
 
 // advanceCursor adds the journeys that are best from the cursor's time, and moves it past the first.
-func (r *request) advanceCursor(c *cursor, journeys []*journey) []*journey {
-	outcomes := r.findOutcomes(c)
-	c.time = unreachable
+func (r *request) advanceCursor(searchCursor *cursor, journeys []*journey) []*journey {
+	outcomes := r.findOutcomes(searchCursor)
+	searchCursor.time = unreachable
 	for _, result := range outcomes {
-		index := slices.IndexFunc(journeys, func(j *journey) bool {
-			return j.terminals == c.terminals && j.endTime == result.endTime &&
-				j.transferCount == c.terminals.getTransferCount(result.rideCount)
+		index := slices.IndexFunc(journeys, func(candidate *journey) bool {
+			return candidate.terminals == searchCursor.terminals && candidate.endTime == result.endTime &&
+				candidate.transferCount == searchCursor.terminals.getTransferCount(result.rideCount)
 		})
 		if index < 0 {
 			index = len(journeys)
-			journeys = append(journeys, r.completeJourney(c.terminals, result))
+			journeys = append(journeys, r.completeJourney(searchCursor.terminals, result))
 		}
-		c.time = min(c.time, getNextMinute(journeys[index].startTime))
+		searchCursor.time = min(searchCursor.time, getNextMinute(journeys[index].startTime))
 	}
 	return journeys
 }

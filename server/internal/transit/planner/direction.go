@@ -16,9 +16,9 @@ const unreachable seconds = 1 << 29
 // orientTime converts a time to an oriented time, or back.
 func (d direction) orientTime(time seconds) seconds { return seconds(d) * time }
 
-// orientPair returns first and last in the order in which a search in direction d meets them.
-func orientPair[T any](d direction, first, last T) (T, T) {
-	if d == backward {
+// orientPair returns first and last in the order in which a search in searchDirection meets them.
+func orientPair[T any](searchDirection direction, first, last T) (T, T) {
+	if searchDirection == backward {
 		return last, first
 	}
 	return first, last

@@ -36,17 +36,17 @@ func (p *Planner) GetEmptyReason(query Query) routing.EmptyReason {
 }
 
 // hasCalendar reports whether date is within the calendar of a feed that serves the terminal.
-func (p *Planner) hasCalendar(t *terminal, date clock.Date) bool {
-	return slices.ContainsFunc(t.accesses, func(a access) bool {
-		feed := p.timetable.ChildStops[p.timetable.Nodes[a.node].ChildStop].Feed
+func (p *Planner) hasCalendar(end *terminal, date clock.Date) bool {
+	return slices.ContainsFunc(end.accesses, func(nodeAccess access) bool {
+		feed := p.timetable.ChildStops[p.timetable.Nodes[nodeAccess.node].ChildStop].Feed
 		return p.timetable.Feeds[feed].CoversDate(date)
 	})
 }
 
 func (p *Planner) hasConnection(query Query) bool {
-	r := p.newRequest(query)
-	defer r.release()
-	return slices.ContainsFunc(r.listTerminalPairs(), func(terminals terminalPair) bool {
-		return len(r.findOutcomesOnce(terminals)) > 0
+	request := p.newRequest(query)
+	defer request.release()
+	return slices.ContainsFunc(request.listTerminalPairs(), func(terminals terminalPair) bool {
+		return len(request.findOutcomesOnce(terminals)) > 0
 	})
 }

@@ -8,7 +8,7 @@ import (
 )
 
 func TestEmptyResultNamesItsCause(t *testing.T) {
-	f := newFixture(t, "T1: A 10:00, B 10:30")
+	fixture := newFixture(t, "T1: A 10:00, B 10:30")
 	for text, expected := range map[string]routing.EmptyReason{
 		"A+1200 to B at 08:00":  routing.EmptyReasonOriginOutOfRange,
 		"A to B+1200 at 08:00":  routing.EmptyReasonDestinationOutOfRange,
@@ -18,27 +18,27 @@ func TestEmptyResultNamesItsCause(t *testing.T) {
 		"A to B by 01-01 09:00": routing.EmptyReasonOutsideCalendar,
 	} {
 		t.Run(text, func(t *testing.T) {
-			query := f.parseQuery(t, text)
+			query := fixture.parseQuery(t, text)
 
-			assert.Equal(t, f.planQuery(t, query), nil)
-			assert.Equal(t, f.planner.GetEmptyReason(query), expected)
+			assert.Equal(t, fixture.planQuery(t, query), nil)
+			assert.Equal(t, fixture.planner.GetEmptyReason(query), expected)
 		})
 	}
 }
 
 func TestQueryYearsAfterCalendarIsOutsideCalendar(t *testing.T) {
-	f := newFixture(t, "T1: A 10:00, B 10:30")
-	query := f.parseQuery(t, "A to B at 08:00")
+	fixture := newFixture(t, "T1: A 10:00, B 10:30")
+	query := fixture.parseQuery(t, "A to B at 08:00")
 	query.Time = query.Time.AddDate(7000, 0, 0)
 
-	assert.Equal(t, f.planQuery(t, query), nil)
-	assert.Equal(t, f.planner.GetEmptyReason(query), routing.EmptyReasonOutsideCalendar)
+	assert.Equal(t, fixture.planQuery(t, query), nil)
+	assert.Equal(t, fixture.planner.GetEmptyReason(query), routing.EmptyReasonOutsideCalendar)
 }
 
 func TestConnectionOutsidePassIsNotCoveredByPass(t *testing.T) {
-	f := newFixture(t, "T1: A 10:00, B 10:30")
-	query := f.parseQuery(t, "A to B at 08:00")
+	fixture := newFixture(t, "T1: A 10:00, B 10:30")
+	query := fixture.parseQuery(t, "A to B at 08:00")
 	query.Coverages = []routing.Coverage{newCoverage(routing.ModeTrain, "A", "B")}
 
-	assert.Equal(t, f.planner.GetEmptyReason(query), routing.EmptyReasonNotCoveredByPass)
+	assert.Equal(t, fixture.planner.GetEmptyReason(query), routing.EmptyReasonNotCoveredByPass)
 }

@@ -19,9 +19,9 @@ const (
 	maxWalkLoss = 10 * timetable.Minute
 )
 
-// filter reports whether other makes j useless. Since times are oriented, each rule applies with
-// ArriveBy too, with departure and arrival exchanged.
-type filter func(j, other *journey) bool
+// filter reports whether other makes candidate useless. Since times are oriented, each rule applies
+// with ArriveBy too, with departure and arrival exchanged.
+type filter func(candidate, other *journey) bool
 
 var filters = []filter{
 	isDominated,
@@ -33,37 +33,39 @@ var filters = []filter{
 	isUncompetitiveWalk,
 }
 
-func isDominated(j, other *journey) bool {
-	return !j.isWalk() && other.startTime >= j.startTime && other.endTime <= j.endTime &&
-		other.transferCount <= j.transferCount
+func isDominated(candidate, other *journey) bool {
+	return !candidate.isWalk() && other.startTime >= candidate.startTime && other.endTime <= candidate.endTime &&
+		other.transferCount <= candidate.transferCount
 }
 
 // isSlowerThanWalking compares durations, since a walk can start at any time.
-func isSlowerThanWalking(j, other *journey) bool {
-	return other.isWalk() && j.getDuration()+seconds(j.transferCount)*minTransferGain >= other.getDuration()
+func isSlowerThanWalking(candidate, other *journey) bool {
+	return other.isWalk() &&
+		candidate.getDuration()+seconds(candidate.transferCount)*minTransferGain >= other.getDuration()
 }
 
-func hasOvernightWait(j, other *journey) bool {
-	return j.longestWait > maxWait && other.longestWait <= maxWait
+func hasOvernightWait(candidate, other *journey) bool {
+	return candidate.longestWait > maxWait && other.longestWait <= maxWait
 }
 
-func hasNeedlessWalk(j, other *journey) bool {
-	return j.hasMarginalRide && !other.hasMarginalRide &&
-		other.startTime >= j.startTime && other.endTime <= j.endTime+minMarginalRideGain
+func hasNeedlessWalk(candidate, other *journey) bool {
+	return candidate.hasMarginalRide && !other.hasMarginalRide &&
+		other.startTime >= candidate.startTime && other.endTime <= candidate.endTime+minMarginalRideGain
 }
 
-func hasNeedlessTransfer(j, other *journey) bool {
-	gain := max(j.startTime-other.startTime, 0) + max(other.endTime-j.endTime, 0)
-	return j.transferCount > other.transferCount && gain <= seconds(j.transferCount-other.transferCount)*minTransferGain
+func hasNeedlessTransfer(candidate, other *journey) bool {
+	gain := max(candidate.startTime-other.startTime, 0) + max(other.endTime-candidate.endTime, 0)
+	extraTransferCount := candidate.transferCount - other.transferCount
+	return extraTransferCount > 0 && gain <= seconds(extraTransferCount)*minTransferGain
 }
 
-func isMuchSlower(j, other *journey) bool {
-	return other.startTime >= j.startTime && other.transferCount > j.transferCount &&
-		j.endTime-other.endTime > seconds(other.transferCount-j.transferCount)*maxTransferCost
+func isMuchSlower(candidate, other *journey) bool {
+	return other.startTime >= candidate.startTime && other.transferCount > candidate.transferCount &&
+		candidate.endTime-other.endTime > seconds(other.transferCount-candidate.transferCount)*maxTransferCost
 }
 
-func isUncompetitiveWalk(j, other *journey) bool {
-	return j.isWalk() && j.endTime > other.endTime+maxWalkLoss
+func isUncompetitiveWalk(candidate, other *journey) bool {
+	return candidate.isWalk() && candidate.endTime > other.endTime+maxWalkLoss
 }
 
 // filterJourneys applies the filters in order. It keeps the essential journeys, and never lets a
@@ -72,9 +74,9 @@ func filterJourneys(journeys []*journey) []*journey {
 	essential := listEssentialJourneys(journeys)
 	for _, isUseless := range filters {
 		others := journeys
-		journeys = slices.DeleteFunc(slices.Clone(journeys), func(j *journey) bool {
-			return !slices.Contains(essential, j) && slices.ContainsFunc(others, func(other *journey) bool {
-				return other != j && (j.usesShuttle || !other.usesShuttle) && isUseless(j, other)
+		journeys = slices.DeleteFunc(slices.Clone(journeys), func(candidate *journey) bool {
+			return !slices.Contains(essential, candidate) && slices.ContainsFunc(others, func(other *journey) bool {
+				return other != candidate && (candidate.usesShuttle || !other.usesShuttle) && isUseless(candidate, other)
 			})
 		})
 	}

@@ -42,7 +42,7 @@ func (r *request) completeJourney(terminals terminalPair, result outcome) *journ
 		r.retraceOutcome(r.final, r.reverse, terminals, reversed)
 	}
 
-	j := &journey{
+	completed := &journey{
 		startTime:     -reversed.endTime,
 		endTime:       result.endTime,
 		transferCount: terminals.getTransferCount(result.rideCount),
@@ -50,19 +50,19 @@ func (r *request) completeJourney(terminals terminalPair, result outcome) *journ
 		terminals:     terminals,
 		rides:         forwardSearch.traceRides(),
 	}
-	departureTime, arrivalTime := r.direction.orientInterval(j.startTime, j.endTime)
-	j.longestWait = getLongestWait(j.rides, departureTime, arrivalTime)
-	j.hasMarginalRide = r.hasMarginalRide(j)
-	return j
+	departureTime, arrivalTime := r.direction.orientInterval(completed.startTime, completed.endTime)
+	completed.longestWait = getLongestWait(completed.rides, departureTime, arrivalTime)
+	completed.hasMarginalRide = r.hasMarginalRide(completed)
+	return completed
 }
 
-// retraceOutcome runs s in the opposite direction from the end of an outcome of finished. No fewer
-// rides reach that end, so s has exactly one outcome.
-func (r *request) retraceOutcome(s, finished *search, terminals terminalPair, result outcome) outcome {
+// retraceOutcome searches with opposite from the end of an outcome of finished back to its start. No
+// fewer rides reach that end, so there is exactly one outcome.
+func (r *request) retraceOutcome(opposite, finished *search, terminals terminalPair, result outcome) outcome {
 	input := r.newSearchInput(-finished.network.direction, terminals, -result.endTime)
 	input.maxRideCount = result.rideCount
 	input.bounds = newReverseBounds(finished, result.rideCount)
-	return s.run(input)[0]
+	return opposite.run(input)[0]
 }
 
 // traceRides follows the labels of a finished search back from its last round's outcome.
@@ -72,14 +72,20 @@ func (s *search) traceRides() []ride {
 	for round := s.round; round > 0; round-- {
 		label := s.rounds[round].alightings[node]
 		for index := label.boarding; index != noBoarding; index = s.boardings[index].previous {
-			b := s.boardings[index]
-			p := &s.network.patterns[b.pattern]
+			boarded := s.boardings[index]
+			pattern := &s.network.patterns[boarded.pattern]
 			to := label.position
 			if index != label.boarding {
-				to = p.getLastPosition()
+				to = pattern.getLastPosition()
 			}
-			rides = append(rides, ride{p, b.run, b.position, to, b.previous != noBoarding})
-			node = s.rounds[round-1].transferSources[p.stops[b.position].Node]
+			rides = append(rides, ride{
+				pattern:      pattern,
+				run:          boarded.run,
+				from:         boarded.position,
+				to:           to,
+				staysOnBoard: boarded.previous != noBoarding,
+			})
+			node = s.rounds[round-1].transferSources[pattern.stops[boarded.position].Node]
 		}
 	}
 	slices.Reverse(rides)

@@ -16,16 +16,18 @@ func getLongestWait(rides []ride, departureTime, arrivalTime seconds) seconds {
 
 // hasMarginalRide reports whether a long walk to or from a place adjoins a ride that covers less of
 // the way than the walk does.
-func (r *request) hasMarginalRide(j *journey) bool {
-	first, last := j.rides[0], j.rides[len(j.rides)-1]
-	isMarginal := func(t *terminal, endpoint Endpoint, p *pattern, nearPosition, farPosition int32) bool {
-		near, far := r.getNodeWaypoint(p.stops[nearPosition].Node), r.getNodeWaypoint(p.stops[farPosition].Node)
-		return t.shuttle == nil && len(endpoint.ChildStops) == 0 && isLongWalk(endpoint.Position, near.Position) &&
+func (r *request) hasMarginalRide(candidate *journey) bool {
+	first, last := candidate.rides[0], candidate.rides[len(candidate.rides)-1]
+	isMarginal := func(end *terminal, endpoint Endpoint, tripPattern *pattern, nearPosition, farPosition int32) bool {
+		near := r.getNodeWaypoint(tripPattern.stops[nearPosition].Node)
+		far := r.getNodeWaypoint(tripPattern.stops[farPosition].Node)
+		return end.shuttle == nil && len(endpoint.ChildStops) == 0 && isLongWalk(endpoint.Position, near.Position) &&
 			endpoint.Position.DistanceMeters(far.Position) < 2*endpoint.Position.DistanceMeters(near.Position)
 	}
-	isFirstContinued := len(j.rides) > 1 && j.rides[1].staysOnBoard
-	return !isFirstContinued && isMarginal(j.terminals.origin, r.query.From, first.pattern, first.from, first.to) ||
-		!last.staysOnBoard && isMarginal(j.terminals.destination, r.query.To, last.pattern, last.to, last.from)
+	isFirstContinued := len(candidate.rides) > 1 && candidate.rides[1].staysOnBoard
+	return !isFirstContinued &&
+		isMarginal(candidate.terminals.origin, r.query.From, first.pattern, first.from, first.to) ||
+		!last.staysOnBoard && isMarginal(candidate.terminals.destination, r.query.To, last.pattern, last.to, last.from)
 }
 
 func isLongWalk(from, to geo.Point) bool {

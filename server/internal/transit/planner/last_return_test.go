@@ -24,50 +24,50 @@ func (f *fixture) planLastReturn(query planner.Query) string {
 }
 
 func TestLastReturnIsLastThatConnectsOnSameServiceDate(t *testing.T) {
-	f := newFixture(t, returnText)
-	query := f.parseQuery(t, "A to C at 09:00")
+	fixture := newFixture(t, returnText)
+	query := fixture.parseQuery(t, "A to C at 09:00")
 
-	actual := f.planLastReturn(query)
+	actual := fixture.planLastReturn(query)
 
 	assert.Equal(t, actual, "17:00 C -T2- B -T5- A 18:30")
 }
 
 func TestLastReturnIncludesTripsPastMidnight(t *testing.T) {
-	f := newFixture(t, `
+	fixture := newFixture(t, `
 		T1: B 24:20, A 24:50
 		T2: B 0:30, A 1:00`)
-	query := f.parseQuery(t, "A to B at 09:00")
+	query := fixture.parseQuery(t, "A to B at 09:00")
 
-	actual := f.planLastReturn(query)
+	actual := fixture.planLastReturn(query)
 
 	assert.Equal(t, actual, "05-15 00:20 B -T1- A 05-15 00:50")
 }
 
 func TestLastReturnMovesEarlierAfterCancellation(t *testing.T) {
-	f := newFixture(t, returnText)
-	f.applyUpdates(texttimetable.Updates{"T2": {Cancelled: true}})
-	query := f.parseQuery(t, "A to C at 09:00")
+	fixture := newFixture(t, returnText)
+	fixture.applyUpdates(texttimetable.Updates{"T2": {Cancelled: true}})
+	query := fixture.parseQuery(t, "A to C at 09:00")
 
-	actual := f.planLastReturn(query)
+	actual := fixture.planLastReturn(query)
 
 	assert.Equal(t, actual, "16:00 C -T1- B -T5- A 18:30")
 }
 
 func TestLastReturnNeverUsesShuttle(t *testing.T) {
-	f := newFixture(t, "T1: B 16:00, A 16:30")
-	query := f.parseQuery(t, "A to B+2000 at 09:00")
+	fixture := newFixture(t, "T1: B 16:00, A 16:30")
+	query := fixture.parseQuery(t, "A to B+2000 at 09:00")
 	query.Shuttle = newShuttle(t)
 
-	actual := f.planLastReturn(query)
+	actual := fixture.planLastReturn(query)
 
 	assert.Equal(t, actual, "none")
 }
 
 func TestLastReturnIsAbsentWhereWayBackIsWalk(t *testing.T) {
-	f := newFixture(t, "T1: A+900 16:00, A 16:03")
-	query := f.parseQuery(t, "A to A+900 at 09:00")
+	fixture := newFixture(t, "T1: A+900 16:00, A 16:03")
+	query := fixture.parseQuery(t, "A to A+900 at 09:00")
 
-	actual := f.planLastReturn(query)
+	actual := fixture.planLastReturn(query)
 
 	assert.Equal(t, actual, "none")
 }

@@ -9,26 +9,26 @@ import (
 // minWalkLegMeters is the distance below which a change within one stop has no walk leg.
 const minWalkLegMeters = 30
 
-func (r *request) newItinerary(j *journey) Itinerary {
-	departureTime, arrivalTime := r.direction.orientInterval(j.startTime, j.endTime)
+func (r *request) newItinerary(selected *journey) Itinerary {
+	departureTime, arrivalTime := r.direction.orientInterval(selected.startTime, selected.endTime)
 	return Itinerary{
 		Depart:        departureTime.On(r.date),
 		Arrive:        arrivalTime.On(r.date),
-		TransferCount: j.transferCount,
-		Legs:          r.listLegs(j, departureTime, arrivalTime),
+		TransferCount: selected.transferCount,
+		Legs:          r.listLegs(selected, departureTime, arrivalTime),
 	}
 }
 
-func (r *request) listLegs(j *journey, departureTime, arrivalTime seconds) []Leg {
-	if len(j.rides) == 0 {
+func (r *request) listLegs(selected *journey, departureTime, arrivalTime seconds) []Leg {
+	if len(selected.rides) == 0 {
 		mode := routing.ModeShuttle
-		if j.isWalk() {
+		if selected.isWalk() {
 			mode = routing.ModeWalk
 		}
 		return []Leg{r.newLeg(mode, r.query.From.getWaypoint(), r.query.To.getWaypoint(), departureTime, arrivalTime)}
 	}
 
-	origin, destination, rides := j.terminals.origin, j.terminals.destination, j.rides
+	origin, destination, rides := selected.terminals.origin, selected.terminals.destination, selected.rides
 	first := r.chooseFirstStop(&rides[0], origin, departureTime)
 	last := r.chooseLastStop(&rides[len(rides)-1], destination, arrivalTime)
 	for index := 1; index < len(rides); index++ {
@@ -60,8 +60,8 @@ func (r *request) newLeg(mode routing.Mode, from, to Waypoint, departureTime, ar
 }
 
 func (r *request) newRideLeg(source ride) Leg {
-	p, trip := source.pattern, source.pattern.rows[source.run.row].trip
-	from, to := r.getNodeWaypoint(p.stops[source.from].Node), r.getNodeWaypoint(p.stops[source.to].Node)
+	pattern, trip := source.pattern, source.pattern.rows[source.run.row].trip
+	from, to := r.getNodeWaypoint(pattern.stops[source.from].Node), r.getNodeWaypoint(pattern.stops[source.to].Node)
 	leg := r.newLeg(r.timetable.GetRoute(trip).Mode, from, to, source.getDeparture(), source.getArrival())
 	leg.Ride = &Ride{
 		Run:          timetable.Run{Trip: trip, ServiceDate: r.date.AddDays(int(source.run.day))},

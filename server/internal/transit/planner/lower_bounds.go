@@ -14,13 +14,13 @@ func (n *network) addHop(from, to timetable.NodeIndex, duration seconds) {
 	}
 }
 
-func (n *network) addPatternHops(p *pattern) {
-	for position := range p.getLastPosition() {
+func (n *network) addPatternHops(tripPattern *pattern) {
+	for position := range tripPattern.getLastPosition() {
 		shortest := unreachable
-		for profile := range slices.Chunk(p.profiles, len(p.stops)) {
+		for profile := range slices.Chunk(tripPattern.profiles, len(tripPattern.stops)) {
 			shortest = min(shortest, profile[position+1].Arrival-profile[position].Departure)
 		}
-		n.addHop(p.stops[position].Node, p.stops[position+1].Node, max(shortest, 0))
+		n.addHop(tripPattern.stops[position].Node, tripPattern.stops[position+1].Node, max(shortest, 0))
 	}
 }
 
@@ -37,8 +37,8 @@ func (n *network) listLeastDurations(source *terminal) []seconds {
 		}
 		buckets[minute] = append(buckets[minute], node)
 	}
-	for _, a := range source.accesses {
-		improve(a.node, a.duration)
+	for _, nodeAccess := range source.accesses {
+		improve(nodeAccess.node, nodeAccess.duration)
 	}
 	for minute := 0; minute < len(buckets); {
 		if len(buckets[minute]) == 0 {

@@ -36,53 +36,60 @@ type continuation struct {
 	dayOffset int32
 }
 
-func newNetwork(t *timetable.Timetable, forwardPatterns []pattern, d direction) *network {
-	n := &network{
-		direction:         d,
+func newNetwork(schedule *timetable.Timetable, forwardPatterns []pattern, searchDirection direction) *network {
+	result := &network{
+		direction:         searchDirection,
 		patterns:          make([]pattern, 0, len(forwardPatterns)),
-		visits:            make([][]visit, len(t.Nodes)),
-		transfers:         make([][]timetable.Transfer, len(t.Nodes)),
-		hops:              make([][]timetable.Transfer, len(t.Nodes)),
+		visits:            make([][]visit, len(schedule.Nodes)),
+		transfers:         make([][]timetable.Transfer, len(schedule.Nodes)),
+		hops:              make([][]timetable.Transfer, len(schedule.Nodes)),
 		continuations:     map[timetable.TripIndex][]continuation{},
 		continuedPatterns: map[timetable.TripIndex][]patternIndex{},
 	}
-	for index, node := range t.Nodes {
+	for index, node := range schedule.Nodes {
 		for _, transfer := range node.Transfers {
-			from, to := orientPair(d, timetable.NodeIndex(index), transfer.To)
-			n.transfers[from] = append(n.transfers[from], timetable.Transfer{To: to, Duration: transfer.Duration})
-			n.addHop(from, to, transfer.Duration)
+			from, to := orientPair(searchDirection, timetable.NodeIndex(index), transfer.To)
+			result.transfers[from] = append(result.transfers[from], timetable.Transfer{
+				To:       to,
+				Duration: transfer.Duration,
+			})
+			result.addHop(from, to, transfer.Duration)
 		}
 	}
-	for _, link := range t.Continuations {
-		from, to := orientPair(d, link.From, link.To)
-		n.continuations[from] = append(n.continuations[from], continuation{to, int32(t.GetDayOffset(link))})
-		n.continuedPatterns[to] = nil
-		fromStops, toStops := t.Patterns[t.Trips[link.From].Pattern].Stops, t.Patterns[t.Trips[link.To].Pattern].Stops
-		fromNode, toNode := orientPair(d, fromStops[len(fromStops)-1].Node, toStops[0].Node)
-		n.addHop(fromNode, toNode, 0)
+	for _, link := range schedule.Continuations {
+		from, to := orientPair(searchDirection, link.From, link.To)
+		result.continuations[from] = append(result.continuations[from], continuation{
+			trip:      to,
+			dayOffset: int32(schedule.GetDayOffset(link)),
+		})
+		result.continuedPatterns[to] = nil
+		fromStops := schedule.Patterns[schedule.Trips[link.From].Pattern].Stops
+		toStops := schedule.Patterns[schedule.Trips[link.To].Pattern].Stops
+		fromNode, toNode := orientPair(searchDirection, fromStops[len(fromStops)-1].Node, toStops[0].Node)
+		result.addHop(fromNode, toNode, 0)
 	}
 	for _, source := range forwardPatterns {
-		n.addPattern(source.orient(d), true, true)
+		result.addPattern(source.orient(searchDirection), true, true)
 	}
-	return n
+	return result
 }
 
-// addPattern indexes p. A passenger can stay on board only through a stop that is served.
-func (n *network) addPattern(p pattern, servesFirstStop, servesLastStop bool) {
-	index, trip := patternIndex(len(n.patterns)), p.rows[0].trip
+// addPattern indexes added. A passenger can stay on board only through a stop that is served.
+func (n *network) addPattern(added pattern, servesFirstStop, servesLastStop bool) {
+	index, trip := patternIndex(len(n.patterns)), added.rows[0].trip
 	if servesLastStop {
-		p.continuations = n.continuations[trip]
+		added.continuations = n.continuations[trip]
 	}
 	if patterns, isContinued := n.continuedPatterns[trip]; isContinued && servesFirstStop {
 		n.continuedPatterns[trip] = append(slices.Clip(patterns), index)
 	}
-	for position, stop := range p.stops {
+	for position, stop := range added.stops {
 		if stop.CanBoard {
 			n.visits[stop.Node] = append(n.visits[stop.Node], visit{pattern: index, position: int32(position)})
 		}
 	}
-	n.addPatternHops(&p)
-	n.patterns = append(n.patterns, p)
+	n.addPatternHops(&added)
+	n.patterns = append(n.patterns, added)
 }
 
 // clone returns a copy to which patterns can be added without changing n.

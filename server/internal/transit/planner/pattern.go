@@ -29,9 +29,9 @@ type row struct {
 	profileOffset int32
 }
 
-func (p *pattern) getTimes(r run) runTimes {
-	trip := p.rows[r.row]
-	return runTimes{startTime: getDayStart(r.day) + trip.startTime, profile: p.profiles[trip.profileOffset:]}
+func (p *pattern) getTimes(tripRun run) runTimes {
+	trip := p.rows[tripRun.row]
+	return runTimes{startTime: getDayStart(tripRun.day) + trip.startTime, profile: p.profiles[trip.profileOffset:]}
 }
 
 func (p *pattern) getLastPosition() int32 { return int32(len(p.stops) - 1) }
@@ -43,12 +43,16 @@ type patternTrip struct {
 	times    []timetable.StopTime
 }
 
-func newScheduledPattern(t *timetable.Timetable, source timetable.Pattern) pattern {
+func newScheduledPattern(schedule *timetable.Timetable, source timetable.Pattern) pattern {
 	trips := make([]patternTrip, len(source.Trips))
 	for index, trip := range source.Trips {
-		trips[index] = patternTrip{trip: trip, calendar: calendarIndex(t.Trips[trip].Service), times: t.Trips[trip].Times}
+		trips[index] = patternTrip{
+			trip:     trip,
+			calendar: calendarIndex(schedule.Trips[trip].Service),
+			times:    schedule.Trips[trip].Times,
+		}
 	}
-	return newPattern(t.GetRoute(source.Trips[0]).Mode, source.Stops, trips)
+	return newPattern(schedule.GetRoute(source.Trips[0]).Mode, source.Stops, trips)
 }
 
 // newPattern returns the forward pattern of stops and trips, which are both in order of time.

@@ -33,35 +33,35 @@ type Planner struct {
 	workspaces   *sync.Pool
 }
 
-// New returns a planner for the scheduled times of t.
-func New(t *timetable.Timetable) *Planner {
-	patterns := make([]pattern, len(t.Patterns))
-	for index, source := range t.Patterns {
-		patterns[index] = newScheduledPattern(t, source)
+// New returns a planner for the scheduled times of schedule.
+func New(schedule *timetable.Timetable) *Planner {
+	patterns := make([]pattern, len(schedule.Patterns))
+	for index, source := range schedule.Patterns {
+		patterns[index] = newScheduledPattern(schedule, source)
 	}
 	return &Planner{
-		timetable:    t,
-		forward:      newNetwork(t, patterns, forward),
-		backward:     newNetwork(t, patterns, backward),
-		calendars:    listScheduledCalendars(t),
-		unrestricted: newUnrestrictedCoverage(t),
-		workspaces:   &sync.Pool{New: func() any { return newWorkspace(len(t.Nodes)) }},
+		timetable:    schedule,
+		forward:      newNetwork(schedule, patterns, forward),
+		backward:     newNetwork(schedule, patterns, backward),
+		calendars:    listScheduledCalendars(schedule),
+		unrestricted: newUnrestrictedCoverage(schedule),
+		workspaces:   &sync.Pool{New: func() any { return newWorkspace(len(schedule.Nodes)) }},
 	}
 }
 
 // FindItineraries returns up to MaxItineraryCount itineraries, earliest departure first, or latest
 // arrival first with query.ArriveBy. The only error is that of ctx.
 func (p *Planner) FindItineraries(ctx context.Context, query Query) ([]Itinerary, error) {
-	r := p.newRequest(query)
-	defer r.release()
+	request := p.newRequest(query)
+	defer request.release()
 
-	journeys, err := r.collectJourneys(ctx, r.listTerminalPairs(), r.listDirectJourneys())
+	journeys, err := request.collectJourneys(ctx, request.listTerminalPairs(), request.listDirectJourneys())
 	if err != nil {
 		return nil, err
 	}
 	var itineraries []Itinerary
 	for _, selected := range selectJourneys(journeys) {
-		itineraries = append(itineraries, r.newItinerary(selected))
+		itineraries = append(itineraries, request.newItinerary(selected))
 	}
 	return itineraries, nil
 }
@@ -70,7 +70,7 @@ func (p *Planner) FindItineraries(ctx context.Context, query Query) ([]Itinerary
 // of serviceDate, within query.Coverages and without a shuttle. It returns false if there is none,
 // or if the way back is a walk, which is possible at any time.
 func (p *Planner) FindLastReturn(query Query, serviceDate clock.Date) (Itinerary, bool) {
-	r := p.newRequest(Query{
+	request := p.newRequest(Query{
 		From:      query.To,
 		To:        query.From,
 		Time:      (p.timetable.LatestTime + timetable.Day).On(serviceDate),
@@ -78,21 +78,21 @@ func (p *Planner) FindLastReturn(query Query, serviceDate clock.Date) (Itinerary
 		Coverages: query.Coverages,
 		onlyDate:  serviceDate,
 	})
-	defer r.release()
+	defer request.release()
 
-	if _, isWalkable := r.findDirectWalk(); isWalkable {
+	if _, isWalkable := request.findDirectWalk(); isWalkable {
 		return Itinerary{}, false
 	}
-	terminals := r.newWalkingTerminals()
-	outcomes := r.findOutcomesOnce(terminals)
+	terminals := request.newWalkingTerminals()
+	outcomes := request.findOutcomesOnce(terminals)
 	if len(outcomes) == 0 {
 		return Itinerary{}, false
 	}
-	return r.newItinerary(r.completeJourney(terminals, outcomes[len(outcomes)-1])), true
+	return request.newItinerary(request.completeJourney(terminals, outcomes[len(outcomes)-1])), true
 }
 
-func (p *Planner) getNetwork(d direction) *network {
-	if d == forward {
+func (p *Planner) getNetwork(searchDirection direction) *network {
+	if searchDirection == forward {
 		return p.forward
 	}
 	return p.backward

@@ -22,18 +22,18 @@ type scenario struct {
 
 // runScenario calls check with random queries on random timetables. check reports whether the query
 // had an answer, so that a generator that produces none cannot pass.
-func runScenario(t *testing.T, s scenario, check func(r *reference, query planner.Query) bool) {
+func runScenario(t *testing.T, options scenario, check func(checker *reference, query planner.Query) bool) {
 	t.Helper()
 	answerCount := 0
 	for seed := range uint64(seedCount) {
 		random := rand.New(rand.NewPCG(seed, 0))
 		text := texttimetable.CreateRandomText(random)
-		r := newReference(texttimetable.LoadFeed(t, text))
-		if s.hasRealtime {
-			r.setOverlay(createRandomOverlay(random, r))
+		reference := newReference(texttimetable.LoadFeed(t, text))
+		if options.hasRealtime {
+			reference.setOverlay(createRandomOverlay(random, reference))
 		}
 		for range queryCountPerSeed {
-			if check(r, createRandomQuery(random, r, s)) {
+			if check(reference, createRandomQuery(random, reference, options)) {
 				answerCount++
 			}
 			if t.Failed() {
@@ -46,17 +46,17 @@ func runScenario(t *testing.T, s scenario, check func(r *reference, query planne
 	}
 }
 
-func createRandomQuery(random *rand.Rand, r *reference, s scenario) planner.Query {
+func createRandomQuery(random *rand.Rand, checker *reference, options scenario) planner.Query {
 	ids := append([]string{"A+700", "B+1200", "E+450"}, texttimetable.RandomStopIDs...)
 	order := random.Perm(len(ids))
 	minute := random.IntN(4)*24*60 - 150 + random.IntN(330)
 	query := planner.Query{
-		From:     r.getEndpoint(ids[order[0]]),
-		To:       r.getEndpoint(ids[order[1]]),
+		From:     checker.getEndpoint(ids[order[0]]),
+		To:       checker.getEndpoint(ids[order[1]]),
 		Time:     texttimetable.DefaultDate.Start().Add(time.Duration(minute*60+random.IntN(2)*30) * time.Second),
 		ArriveBy: random.IntN(2) == 0,
 	}
-	if s.hasPasses {
+	if options.hasPasses {
 		bus, train := routing.ModeBus, routing.ModeTrain
 		query.Coverages = []routing.Coverage{
 			{Modes: []routing.Mode{bus, train}, Area: texttimetable.NewArea("A", texttimetable.Pick(random, "B", "C", "D"))},
@@ -66,13 +66,13 @@ func createRandomQuery(random *rand.Rand, r *reference, s scenario) planner.Quer
 	return query
 }
 
-func createRandomOverlay(random *rand.Rand, r *reference) *timetable.Overlay {
+func createRandomOverlay(random *rand.Rand, checker *reference) *timetable.Overlay {
 	updates := map[timetable.Run]timetable.RunUpdate{}
-	for range 2 * len(r.feed.Trips) {
-		trip := texttimetable.Pick(random, r.feed.Trips...)
-		run := texttimetable.GetRun(r.timetable, trip.ID)
+	for range 2 * len(checker.feed.Trips) {
+		trip := texttimetable.Pick(random, checker.feed.Trips...)
+		run := texttimetable.GetRun(checker.timetable, trip.ID)
 		run.ServiceDate = run.ServiceDate.AddDays(random.IntN(5) - 1)
-		if len(trip.Frequencies) > 0 || !r.timetable.IsScheduled(run) {
+		if len(trip.Frequencies) > 0 || !checker.timetable.IsScheduled(run) {
 			continue
 		}
 		delays, minutes := make([]int, len(trip.StopTimes)), random.IntN(40)-5
@@ -84,7 +84,7 @@ func createRandomOverlay(random *rand.Rand, r *reference) *timetable.Overlay {
 		update.Cancelled = random.IntN(8) == 0
 		updates[run] = update
 	}
-	return timetable.NewOverlay(r.timetable, updates)
+	return timetable.NewOverlay(checker.timetable, updates)
 }
 
 var scenarios = map[string]scenario{
@@ -96,20 +96,24 @@ var scenarios = map[string]scenario{
 
 func TestItinerariesAgreeWithBruteForceInBothDirections(t *testing.T) {
 	t.Parallel()
-	for name, s := range scenarios {
+	for name, scenario := range scenarios {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
-			runScenario(t, s, func(r *reference, query planner.Query) bool { return r.checkQuery(t, query) })
+			runScenario(t, scenario, func(checker *reference, query planner.Query) bool {
+				return checker.checkQuery(t, query)
+			})
 		})
 	}
 }
 
 func TestLastReturnAgreesWithBruteForce(t *testing.T) {
 	t.Parallel()
-	for name, s := range scenarios {
+	for name, scenario := range scenarios {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
-			runScenario(t, s, func(r *reference, query planner.Query) bool { return r.checkLastReturn(t, query) })
+			runScenario(t, scenario, func(checker *reference, query planner.Query) bool {
+				return checker.checkLastReturn(t, query)
+			})
 		})
 	}
 }

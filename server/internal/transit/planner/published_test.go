@@ -45,8 +45,10 @@ func checkRandomQueries(t *testing.T, path, date string) {
 	assert.NoError(t, err)
 	feed, err := gtfs.Load(path)
 	assert.NoError(t, err)
-	r := newReference(feed)
-	stops := slices.DeleteFunc(slices.Clone(r.timetable.Stops), func(s timetable.Stop) bool { return len(s.Modes) == 0 })
+	reference := newReference(feed)
+	stops := slices.DeleteFunc(slices.Clone(reference.timetable.Stops), func(stop timetable.Stop) bool {
+		return len(stop.Modes) == 0
+	})
 	random := rand.New(rand.NewPCG(1, 0))
 
 	answerCount := 0
@@ -61,13 +63,13 @@ func checkRandomQueries(t *testing.T, path, date string) {
 		if index%5 == 0 {
 			query.From.ChildStops, query.To.ChildStops = nil, nil
 		}
-		itineraries, search := r.findItineraries(t, query), r.newSearch(query)
-		r.checkBestItinerary(t, query, search, itineraries)
+		itineraries, search := reference.findItineraries(t, query), reference.newSearch(query)
+		reference.checkBestItinerary(t, query, search, itineraries)
 		for _, itinerary := range itineraries {
-			r.checkLegs(t, search, itinerary)
+			reference.checkLegs(t, search, itinerary)
 		}
 		if len(itineraries) > 0 {
-			r.checkOptimality(t, search, itineraries[random.IntN(len(itineraries))])
+			reference.checkOptimality(t, search, itineraries[random.IntN(len(itineraries))])
 			answerCount++
 		}
 	}

@@ -32,21 +32,21 @@ func listChangedRuns(overlay *timetable.Overlay) []timetable.Run {
 			runs = append(runs, updatedRun)
 		}
 	}
-	slices.SortFunc(runs, func(a, b timetable.Run) int {
-		return cmp.Or(cmp.Compare(a.Trip, b.Trip), a.ServiceDate.DaysSince(b.ServiceDate))
+	slices.SortFunc(runs, func(left, right timetable.Run) int {
+		return cmp.Or(cmp.Compare(left.Trip, right.Trip), left.ServiceDate.DaysSince(right.ServiceDate))
 	})
 	return runs
 }
 
-func (p *Planner) addCalendar(c calendar) calendarIndex {
-	p.calendars = append(p.calendars, c)
+func (p *Planner) addCalendar(serviceCalendar calendar) calendarIndex {
+	p.calendars = append(p.calendars, serviceCalendar)
 	return calendarIndex(len(p.calendars) - 1)
 }
 
 func (p *Planner) removeScheduledRun(removed timetable.Run) {
-	for _, n := range []*network{p.forward, p.backward} {
-		scheduled := &n.patterns[p.timetable.Trips[removed.Trip].Pattern]
-		index := slices.IndexFunc(scheduled.rows, func(r row) bool { return r.trip == removed.Trip })
+	for _, oriented := range []*network{p.forward, p.backward} {
+		scheduled := &oriented.patterns[p.timetable.Trips[removed.Trip].Pattern]
+		index := slices.IndexFunc(scheduled.rows, func(candidate row) bool { return candidate.trip == removed.Trip })
 		reduced := p.calendars[scheduled.rows[index].calendar]
 		reduced.excludedDates = append(slices.Clip(reduced.excludedDates), removed.ServiceDate)
 		scheduled.rows = slices.Clone(scheduled.rows)
@@ -68,9 +68,10 @@ func (p *Planner) addUpdatedRun(added timetable.Run, update timetable.RunUpdate)
 		}
 	}
 	updated := newPattern(p.timetable.GetRoute(added.Trip).Mode, stops, []patternTrip{expected})
-	for _, n := range []*network{p.forward, p.backward} {
-		servesFirstStop, servesLastStop := orientPair(n.direction, update.ServesStop(0), update.ServesStop(len(stops)-1))
-		n.addPattern(updated.orient(n.direction), servesFirstStop, servesLastStop)
+	for _, oriented := range []*network{p.forward, p.backward} {
+		servesFirstStop, servesLastStop := orientPair(oriented.direction,
+			update.ServesStop(0), update.ServesStop(len(stops)-1))
+		oriented.addPattern(updated.orient(oriented.direction), servesFirstStop, servesLastStop)
 	}
 }
 

@@ -58,8 +58,8 @@ func isInTimeOrder(itinerary planner.Itinerary) bool {
 
 func (r *reference) validateRide(coverages []routing.Coverage, leg planner.Leg) error {
 	stopTimes, update := r.feed.Trips[r.getSourceTrip(leg)].StopTimes, r.overlay.GetUpdate(leg.Ride.Run)
-	isCovered := len(coverages) == 0 || slices.ContainsFunc(coverages, func(c routing.Coverage) bool {
-		return c.CoversStop(leg.Mode, leg.From.Position) && c.CoversStop(leg.Mode, leg.To.Position)
+	isCovered := len(coverages) == 0 || slices.ContainsFunc(coverages, func(coverage routing.Coverage) bool {
+		return coverage.CoversStop(leg.Mode, leg.From.Position) && coverage.CoversStop(leg.Mode, leg.To.Position)
 	})
 	switch from, to := leg.Ride.FromPosition, leg.Ride.ToPosition; {
 	case from >= to || stopTimes[from].Stop != r.getSourceStop(leg.From) || stopTimes[to].Stop != r.getSourceStop(leg.To):

@@ -26,12 +26,16 @@ type reference struct {
 
 func newReference(feed *gtfs.Feed) *reference {
 	merged := timetable.New(timetable.NewFeed(texttimetable.FeedID, feed))
-	r := &reference{fixture: fixture{merged, planner.New(merged)}, feed: feed, network: bruteforce.NewNetwork(feed, nil)}
-	r.sourceTripByID = map[string]gtfs.TripIndex{}
-	for index, trip := range feed.Trips {
-		r.sourceTripByID[trip.ID] = gtfs.TripIndex(index)
+	checker := &reference{
+		fixture: fixture{timetable: merged, planner: planner.New(merged)},
+		feed:    feed,
+		network: bruteforce.NewNetwork(feed, nil),
 	}
-	return r
+	checker.sourceTripByID = map[string]gtfs.TripIndex{}
+	for index, trip := range feed.Trips {
+		checker.sourceTripByID[trip.ID] = gtfs.TripIndex(index)
+	}
+	return checker
 }
 
 func (r *reference) setOverlay(overlay *timetable.Overlay) {
@@ -98,7 +102,8 @@ func (r *reference) checkBestItinerary(
 		startTime, endTime = query.Time.Unix()-horizonSec+1, query.Time.Unix()
 	}
 	for _, itinerary := range itineraries {
-		if query.ArriveBy && itinerary.Arrive.After(query.Time) || !query.ArriveBy && itinerary.Depart.Before(query.Time) {
+		if query.ArriveBy && itinerary.Arrive.After(query.Time) ||
+			!query.ArriveBy && itinerary.Depart.Before(query.Time) {
 			t.Errorf("%s is on the wrong side of the time of query %+v", r.formatItinerary(itinerary), query)
 		}
 		if query.ArriveBy {
@@ -139,7 +144,9 @@ func (r *reference) checkNoDirectRideIsSkipped(t *testing.T, search bruteforce.Q
 			r.findArrivalTime(search, actual[index].Depart.Unix(), arrivalTimes[1], 1) != bruteforce.Unreachable {
 			continue
 		}
-		isListed := slices.ContainsFunc(actual, func(i planner.Itinerary) bool { return i.Arrive.Unix() == arrivalTimes[1] })
+		isListed := slices.ContainsFunc(actual, func(itinerary planner.Itinerary) bool {
+			return itinerary.Arrive.Unix() == arrivalTimes[1]
+		})
 		if !isListed && r.findArrivalTime(search, startTime, endTime, planner.MaxRideCount) == arrivalTimes[1] {
 			t.Errorf("a direct ride before %s is missing", r.formatItinerary(actual[index]))
 		}

@@ -26,12 +26,12 @@ type workspace struct {
 }
 
 func newWorkspace(nodeCount int) *workspace {
-	return &workspace{newSearch(nodeCount), newSearch(nodeCount), newSearch(nodeCount)}
+	return &workspace{outward: newSearch(nodeCount), reverse: newSearch(nodeCount), final: newSearch(nodeCount)}
 }
 
 // newRequest takes a workspace from the pool. The caller must call release.
 func (p *Planner) newRequest(query Query) *request {
-	r := &request{
+	result := &request{
 		Planner:   p,
 		workspace: p.workspaces.Get().(*workspace),
 		query:     query,
@@ -40,18 +40,18 @@ func (p *Planner) newRequest(query Query) *request {
 		coverages: p.resolveCoverages(query.Coverages),
 	}
 	if query.ArriveBy {
-		r.direction = backward
+		result.direction = backward
 	}
-	r.startTime = r.direction.orientTime(r.toSeconds(query.Time))
-	r.horizon = r.startTime + HorizonDays*timetable.Day
+	result.startTime = result.direction.orientTime(result.toSeconds(query.Time))
+	result.horizon = result.startTime + HorizonDays*timetable.Day
 
-	firstDay, lastDay := r.getServiceDayRange()
-	calendarDays := p.listCalendarDays(r.date, firstDay, lastDay)
-	r.daysByDirection = map[direction]activeDays{
+	firstDay, lastDay := result.getServiceDayRange()
+	calendarDays := p.listCalendarDays(result.date, firstDay, lastDay)
+	result.daysByDirection = map[direction]activeDays{
 		forward:  newActiveDays(p.forward, calendarDays),
 		backward: newActiveDays(p.backward, calendarDays),
 	}
-	return r
+	return result
 }
 
 func (r *request) release() { r.workspaces.Put(r.workspace) }
@@ -72,11 +72,11 @@ func (r *request) toSeconds(instant time.Time) seconds {
 	return timetable.ToSeconds(min(max(instant.Sub(r.date.Start()), -limit), limit))
 }
 
-func (r *request) newSearchInput(d direction, terminals terminalPair, startTime seconds) searchInput {
-	source, target := orientPair(d, terminals.origin, terminals.destination)
+func (r *request) newSearchInput(searchDirection direction, terminals terminalPair, startTime seconds) searchInput {
+	source, target := orientPair(searchDirection, terminals.origin, terminals.destination)
 	return searchInput{
-		network:      r.getNetwork(d),
-		days:         r.daysByDirection[d],
+		network:      r.getNetwork(searchDirection),
+		days:         r.daysByDirection[searchDirection],
 		coverages:    r.coverages,
 		source:       source,
 		target:       target,

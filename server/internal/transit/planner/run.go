@@ -32,17 +32,19 @@ func (r runTimes) getDeparture(position int32) seconds {
 }
 
 // findAdjacentRuns returns the last run that leaves position before time, and the first that does not.
-func (a *activeDays) findAdjacentRuns(p *pattern, days daySet, position int32, time seconds) (missed, caught run) {
-	getDeparture := func(row int) seconds { return p.getTimes(run{row: int32(row)}).getDeparture(position) }
-	day := roundUpToDay(time - getDeparture(len(p.rows)-1))
-	row := sort.Search(len(p.rows), func(row int) bool { return getDayStart(day)+getDeparture(row) >= time })
-	return a.findRunBefore(p, days, day, row), a.findRunFrom(p, days, day, row)
+func (a *activeDays) findAdjacentRuns(
+	tripPattern *pattern, days daySet, position int32, time seconds,
+) (missed, caught run) {
+	getDeparture := func(row int) seconds { return tripPattern.getTimes(run{row: int32(row)}).getDeparture(position) }
+	day := roundUpToDay(time - getDeparture(len(tripPattern.rows)-1))
+	row := sort.Search(len(tripPattern.rows), func(row int) bool { return getDayStart(day)+getDeparture(row) >= time })
+	return a.findRunBefore(tripPattern, days, day, row), a.findRunFrom(tripPattern, days, day, row)
 }
 
-func (a *activeDays) findRunFrom(p *pattern, days daySet, day int32, row int) run {
+func (a *activeDays) findRunFrom(tripPattern *pattern, days daySet, day int32, row int) run {
 	for ; day <= days.getLast(); day, row = day+1, 0 {
-		for ; days.contains(day) && row < len(p.rows); row++ {
-			if a.byCalendar[p.rows[row].calendar].contains(day) {
+		for ; days.contains(day) && row < len(tripPattern.rows); row++ {
+			if a.byCalendar[tripPattern.rows[row].calendar].contains(day) {
 				return run{day: day, row: int32(row)}
 			}
 		}
@@ -50,10 +52,10 @@ func (a *activeDays) findRunFrom(p *pattern, days daySet, day int32, row int) ru
 	return afterAllRuns
 }
 
-func (a *activeDays) findRunBefore(p *pattern, days daySet, day int32, row int) run {
-	for ; day >= days.getFirst(); day, row = day-1, len(p.rows) {
+func (a *activeDays) findRunBefore(tripPattern *pattern, days daySet, day int32, row int) run {
+	for ; day >= days.getFirst(); day, row = day-1, len(tripPattern.rows) {
 		for ; days.contains(day) && row > 0; row-- {
-			if a.byCalendar[p.rows[row-1].calendar].contains(day) {
+			if a.byCalendar[tripPattern.rows[row-1].calendar].contains(day) {
 				return run{day: day, row: int32(row - 1)}
 			}
 		}

@@ -22,8 +22,8 @@ type alighting struct {
 	position int32
 }
 
-func (s *search) addBoarding(b boarding) boardingIndex {
-	s.boardings = append(s.boardings, b)
+func (s *search) addBoarding(boarded boarding) boardingIndex {
+	s.boardings = append(s.boardings, boarded)
 	return boardingIndex(len(s.boardings) - 1)
 }
 
@@ -31,8 +31,8 @@ func (s *search) addBoarding(b boarding) boardingIndex {
 // It scans once for each coverage, since one pass must cover both ends of a ride.
 func (s *search) scanPatterns() {
 	for _, node := range s.readyNodes.members {
-		for _, v := range s.network.visits[node] {
-			s.queue.add(v)
+		for _, patternVisit := range s.network.visits[node] {
+			s.queue.add(patternVisit)
 		}
 	}
 	for _, index := range s.queue.members {
@@ -40,8 +40,8 @@ func (s *search) scanPatterns() {
 			continue
 		}
 		for coverageIndex := range s.coverages {
-			if c := &s.coverages[coverageIndex]; c.includesMode(&s.network.patterns[index]) {
-				s.scanPattern(index, s.queue.firstPositions[index], noBoarding, c)
+			if passCoverage := &s.coverages[coverageIndex]; passCoverage.includesMode(&s.network.patterns[index]) {
+				s.scanPattern(index, s.queue.firstPositions[index], noBoarding, passCoverage)
 			}
 		}
 	}
@@ -51,32 +51,33 @@ func (s *search) scanPatterns() {
 // scanPattern moves along a pattern on the earliest run that can be boarded so far. It looks for
 // another run only where the passenger is in time for the one before the current run. current is
 // noBoarding, or the boarding of a passenger who stayed on board.
-func (s *search) scanPattern(index patternIndex, firstPosition int32, current boardingIndex, c *coverage) {
-	p := &s.network.patterns[index]
+func (s *search) scanPattern(index patternIndex, firstPosition int32, current boardingIndex, passCoverage *coverage) {
+	pattern := &s.network.patterns[index]
 	readyTimes, arrivalTimes := s.rounds[s.round-1].readyTimes, s.arrivalTimes
-	onBoard, previous := p.getTimes(afterAllRuns), p.getTimes(afterAllRuns)
+	onBoard, previous := pattern.getTimes(afterAllRuns), pattern.getTimes(afterAllRuns)
 	if current != noBoarding {
-		onBoard, previous = p.getTimes(s.boardings[current].run), p.getTimes(beforeAllRuns)
+		onBoard, previous = pattern.getTimes(s.boardings[current].run), pattern.getTimes(beforeAllRuns)
 	}
 
-	for position := firstPosition; int(position) < len(p.stops); position++ {
-		stop := p.stops[position]
-		if !c.includesNode[stop.Node] {
+	for position := firstPosition; int(position) < len(pattern.stops); position++ {
+		stop := pattern.stops[position]
+		if !passCoverage.includesNode[stop.Node] {
 			continue
 		}
 		if time := onBoard.getArrival(position); time < arrivalTimes[stop.Node] && stop.CanAlight {
 			s.improveArrivalTime(stop.Node, time, alighting{boarding: current, position: position})
 		}
 		if time := readyTimes[stop.Node]; time <= previous.getDeparture(position) && stop.CanBoard {
-			missed, caught := s.days.findAdjacentRuns(p, s.days.byPattern[index], position, time)
-			onBoard, previous = p.getTimes(caught), p.getTimes(missed)
+			missed, caught := s.days.findAdjacentRuns(pattern, s.days.byPattern[index], position, time)
+			onBoard, previous = pattern.getTimes(caught), pattern.getTimes(missed)
 			if caught != afterAllRuns {
 				current = s.addBoarding(boarding{pattern: index, run: caught, position: position, previous: noBoarding})
 			}
 		}
 	}
 
-	if len(p.continuations) > 0 && current != noBoarding && c.includesNode[p.stops[p.getLastPosition()].Node] {
+	if len(pattern.continuations) > 0 && current != noBoarding &&
+		passCoverage.includesNode[pattern.stops[pattern.getLastPosition()].Node] {
 		s.scanContinuations(current)
 	}
 }

@@ -54,28 +54,28 @@ type roundLabels struct {
 }
 
 func newSearch(nodeCount int) *search {
-	s := &search{
+	result := &search{
 		arrivalTimes:  make([]seconds, nodeCount),
 		arrivedNodes:  newNodeSet(nodeCount),
 		readyNodes:    newNodeSet(nodeCount),
 		continuedDays: map[patternIndex]daySet{},
 	}
-	for round := range s.rounds {
-		s.rounds[round] = roundLabels{
+	for round := range result.rounds {
+		result.rounds[round] = roundLabels{
 			readyTimes:      make([]seconds, nodeCount),
 			alightings:      make([]alighting, nodeCount),
 			transferSources: make([]timetable.NodeIndex, nodeCount),
 		}
 	}
-	s.unreachableTimes = slices.Repeat([]seconds{unreachable}, nodeCount)
-	return s
+	result.unreachableTimes = slices.Repeat([]seconds{unreachable}, nodeCount)
+	return result
 }
 
 // run returns the outcomes in order of ride count. Each ends earlier than the one before it.
 func (s *search) run(input searchInput) []outcome {
 	s.reset(input)
-	for _, a := range s.source.accesses {
-		s.improveReadyTime(a.node, s.source.traverse(a, s.network.direction, s.startTime))
+	for _, nodeAccess := range s.source.accesses {
+		s.improveReadyTime(nodeAccess.node, s.source.traverse(nodeAccess, s.network.direction, s.startTime))
 	}
 
 	var outcomes []outcome
@@ -104,12 +104,13 @@ func (s *search) reset(input searchInput) {
 // improveEndTime reports whether this round's arrivals reach the target earlier than any before.
 func (s *search) improveEndTime() bool {
 	previous := s.bounds.endTime
-	for _, a := range s.target.accesses {
-		if !s.arrivedNodes.contains[a.node] {
+	for _, nodeAccess := range s.target.accesses {
+		if !s.arrivedNodes.contains[nodeAccess.node] {
 			continue
 		}
-		if time := s.target.traverse(a, s.network.direction, s.arrivalTimes[a.node]); time < s.bounds.endTime {
-			s.bounds.endTime, s.endNode = time, a.node
+		time := s.target.traverse(nodeAccess, s.network.direction, s.arrivalTimes[nodeAccess.node])
+		if time < s.bounds.endTime {
+			s.bounds.endTime, s.endNode = time, nodeAccess.node
 		}
 	}
 	return s.bounds.endTime < previous

@@ -10,8 +10,8 @@ import (
 func selectJourneys(journeys []*journey) []*journey {
 	essential := listEssentialJourneys(journeys)
 	selected := filterJourneys(journeys)
-	slices.SortStableFunc(selected, func(a, b *journey) int {
-		return cmp.Or(cmp.Compare(a.startTime, b.startTime), compareEnds(a, b))
+	slices.SortStableFunc(selected, func(left, right *journey) int {
+		return cmp.Or(cmp.Compare(left.startTime, right.startTime), compareEnds(left, right))
 	})
 	for index := len(selected) - 1; len(selected) > MaxItineraryCount; index-- {
 		if !slices.Contains(essential, selected[index]) {
@@ -27,9 +27,9 @@ func listEssentialJourneys(journeys []*journey) []*journey {
 	var essential []*journey
 	for _, usesShuttle := range []bool{false, true} {
 		var best *journey
-		for _, j := range journeys {
-			if j.usesShuttle == usesShuttle && (best == nil || compareEnds(j, best) < 0) {
-				best = j
+		for _, candidate := range journeys {
+			if candidate.usesShuttle == usesShuttle && (best == nil || compareEnds(candidate, best) < 0) {
+				best = candidate
 			}
 		}
 		if best != nil && (len(essential) == 0 || compareEnds(best, essential[0]) < 0) {
@@ -39,6 +39,6 @@ func listEssentialJourneys(journeys []*journey) []*journey {
 	return essential
 }
 
-func compareEnds(a, b *journey) int {
-	return cmp.Or(cmp.Compare(a.endTime, b.endTime), cmp.Compare(a.transferCount, b.transferCount))
+func compareEnds(left, right *journey) int {
+	return cmp.Or(cmp.Compare(left.endTime, right.endTime), cmp.Compare(left.transferCount, right.transferCount))
 }

@@ -32,9 +32,9 @@ func (r *request) newShuttleRules(marginBefore, marginAfter seconds) *shuttleRul
 }
 
 // findPickupTime returns the first oriented time from startTime on that can be booked, or unreachable.
-func (s *shuttleRules) findPickupTime(d direction, startTime seconds) seconds {
-	first, last := d.orientInterval(s.earliestPickup, s.latestPickup)
-	opens, closes := d.orientInterval(s.opens, s.closes)
+func (s *shuttleRules) findPickupTime(searchDirection direction, startTime seconds) seconds {
+	first, last := searchDirection.orientInterval(s.earliestPickup, s.latestPickup)
+	opens, closes := searchDirection.orientInterval(s.opens, s.closes)
 	pickupTime := max(startTime, first)
 	closingDay := roundUpToDay(pickupTime - closes)
 	if pickupTime = max(pickupTime, getDayStart(closingDay)+opens); pickupTime > last {

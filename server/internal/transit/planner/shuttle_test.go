@@ -31,127 +31,129 @@ func (f *fixture) planJourneyWithShuttle(t *testing.T, text string) []string {
 }
 
 func TestShuttleIsLastLeg(t *testing.T) {
-	f := newFixture(t, "T1: A 10:00, B 10:30")
+	fixture := newFixture(t, "T1: A 10:00, B 10:30")
 
-	actual := f.planJourneyWithShuttle(t, "A to B+2000 at 08:00")
+	actual := fixture.planJourneyWithShuttle(t, "A to B+2000 at 08:00")
 
 	assertFirst(t, actual, "10:00 A -T1- B -shuttle- * 10:42")
 }
 
 func TestShuttleIsLastLegWithArriveBy(t *testing.T) {
-	f := newFixture(t, `
+	fixture := newFixture(t, `
 		T1: A 10:00, B 10:30
 		T2: A 17:00, B 17:30`)
 
-	actual := f.planJourneyWithShuttle(t, "A to B+2000 by 20:00")
+	actual := fixture.planJourneyWithShuttle(t, "A to B+2000 by 20:00")
 
 	assert.Equal(t, actual, []string{"10:00 A -T1- B -shuttle- * 10:42"})
 }
 
 func TestShuttleAsFirstLegAllowsForPickupWindowAndSharing(t *testing.T) {
-	f := newFixture(t, "T1: B 10:00, A 10:30")
+	fixture := newFixture(t, "T1: B 10:00, A 10:30")
 
-	actual := f.planJourneyWithShuttle(t, "B+2000 to A at 08:00")
+	actual := fixture.planJourneyWithShuttle(t, "B+2000 to A at 08:00")
 
 	assertFirst(t, actual, "09:28 * -shuttle- B -T1- A 10:30")
 }
 
 func TestShuttleAsFirstLegLeavesByClosingTime(t *testing.T) {
-	f := newFixture(t, "T1: B 17:40, A 18:10")
+	fixture := newFixture(t, "T1: B 17:40, A 18:10")
 
-	actual := f.planJourneyWithShuttle(t, "B+2000 to A at 08:00")
+	actual := fixture.planJourneyWithShuttle(t, "B+2000 to A at 08:00")
 
 	assertFirst(t, actual, "17:00 * -shuttle- B -T1- A 18:10")
 }
 
 func TestShuttleIsOnlyLeg(t *testing.T) {
-	f := newFixture(t, "T1: A 10:00, B 10:30")
+	fixture := newFixture(t, "T1: A 10:00, B 10:30")
 
-	actual := f.planJourneyWithShuttle(t, "B to B+2000 at 12:00")
+	actual := fixture.planJourneyWithShuttle(t, "B to B+2000 at 12:00")
 
 	assert.Equal(t, actual, []string{"12:00 * -shuttle- * 12:10"})
 }
 
 func TestShuttleAfterClosingTimeWaitsForNextDay(t *testing.T) {
-	f := newFixture(t, "T1: A 10:00, B 10:30")
+	fixture := newFixture(t, "T1: A 10:00, B 10:30")
 
-	actual := f.planJourneyWithShuttle(t, "B to B+2000 at 17:01")
+	actual := fixture.planJourneyWithShuttle(t, "B to B+2000 at 17:01")
 
 	assert.Equal(t, actual, []string{"05-15 09:00 * -shuttle- * 05-15 09:10"})
 }
 
 func TestShuttleIsNotOfferedBeforeEarliestPickup(t *testing.T) {
-	f := newFixture(t, "T1: A 10:00, B 10:30")
-	query := f.parseQuery(t, "B to B+2000 at 12:00")
+	fixture := newFixture(t, "T1: A 10:00, B 10:30")
+	query := fixture.parseQuery(t, "B to B+2000 at 12:00")
 	query.Shuttle = newShuttle(t)
 	query.Shuttle.EarliestPickup = texttimetable.ParseTime(t, "12:05")
 
-	actual := f.planQuery(t, query)
+	actual := fixture.planQuery(t, query)
 
 	assert.Equal(t, actual, []string{"12:05 * -shuttle- * 12:15"})
 }
 
 func TestShuttleIsNotOfferedAfterLatestPickup(t *testing.T) {
-	f := newFixture(t, "T1: A 10:00, B 10:30")
+	fixture := newFixture(t, "T1: A 10:00, B 10:30")
 
-	actual := f.planJourneyWithShuttle(t, "A to B+2000 at 05-21 08:00")
+	actual := fixture.planJourneyWithShuttle(t, "A to B+2000 at 05-21 08:00")
 
 	assert.Equal(t, actual, nil)
 }
 
 func TestShuttleIsNotOfferedOutsideZone(t *testing.T) {
-	f := newFixture(t, "T1: B 10:00, A 10:30")
+	fixture := newFixture(t, "T1: B 10:00, A 10:30")
 
-	actual := f.planJourneyWithShuttle(t, "B to A+2000 at 08:00")
+	actual := fixture.planJourneyWithShuttle(t, "B to A+2000 at 08:00")
 
 	assert.Equal(t, actual, nil)
 }
 
 func TestShuttleIsNotOfferedForShortWalk(t *testing.T) {
-	f := newFixture(t, "T1: A 10:00, B 10:30")
+	fixture := newFixture(t, "T1: A 10:00, B 10:30")
 
-	actual := f.planJourneyWithShuttle(t, "B to B+250 at 12:00")
+	actual := fixture.planJourneyWithShuttle(t, "B to B+250 at 12:00")
 
 	assert.Equal(t, actual, []string{"12:00 * -walk- * 12:05"})
 }
 
 func TestItineraryWithoutShuttleIsOfferedHoweverLate(t *testing.T) {
-	f := newFixture(t, hourlyText+`
+	fixture := newFixture(t, hourlyText+`
 		T2: B 17:30, B+2000 17:40`)
 
-	actual := f.planJourneyWithShuttle(t, "A to B+2000 at 09:00")
+	actual := fixture.planJourneyWithShuttle(t, "A to B+2000 at 09:00")
 
 	assert.Equal(t, actual[4:], []string{"13:20 A -T1- B -shuttle- * 14:02", "16:20 A -T1- B -T2- B+2000 17:40"})
 }
 
 func TestChangeToShuttleCountsAsTransfer(t *testing.T) {
-	f := newFixture(t, "T1: A 10:00, B 10:30")
-	query := f.parseQuery(t, "A to B+2000 at 08:00")
+	fixture := newFixture(t, "T1: A 10:00, B 10:30")
+	query := fixture.parseQuery(t, "A to B+2000 at 08:00")
 	query.Shuttle = newShuttle(t)
 
-	actual := f.findItineraries(t, query)
+	actual := fixture.findItineraries(t, query)
 
 	assert.Equal(t, actual[0].TransferCount, 1)
 }
 
 func TestShuttleLegsOnRandomTimetablesCanBeBookedAndHideNoOtherJourney(t *testing.T) {
 	t.Parallel()
-	runScenario(t, scenario{hasRealtime: true}, func(r *reference, query planner.Query) bool {
+	runScenario(t, scenario{hasRealtime: true}, func(checker *reference, query planner.Query) bool {
 		query.Shuttle = newShuttle(t)
 		query.Shuttle.Zone, query.Shuttle.Closes = texttimetable.NewArea("A", "B"), 23*60
 
 		var withoutShuttle []planner.Itinerary
-		itineraries := r.findItineraries(t, query)
+		itineraries := checker.findItineraries(t, query)
 		for _, itinerary := range itineraries {
-			index := slices.IndexFunc(itinerary.Legs, func(leg planner.Leg) bool { return leg.Mode == routing.ModeShuttle })
+			index := slices.IndexFunc(itinerary.Legs, func(leg planner.Leg) bool {
+				return leg.Mode == routing.ModeShuttle
+			})
 			if index < 0 {
 				withoutShuttle = append(withoutShuttle, itinerary)
 			} else if !isBookable(itinerary.Legs[index], query.Shuttle) || !isInTimeOrder(itinerary) {
-				t.Errorf("%s has an impossible shuttle leg", r.formatItinerary(itinerary))
+				t.Errorf("%s has an impossible shuttle leg", checker.formatItinerary(itinerary))
 			}
 		}
 
-		r.checkBestItinerary(t, query, r.newSearch(query), withoutShuttle)
+		checker.checkBestItinerary(t, query, checker.newSearch(query), withoutShuttle)
 		return len(withoutShuttle) < len(itineraries)
 	})
 }

@@ -12,11 +12,11 @@ func (r *request) chooseFirstStop(first *ride, origin *terminal, departureTime s
 	best := access{duration: unreachable}
 	for position, stop := range first.pattern.stops[:first.to] {
 		from := int32(position)
-		a, found := origin.findAccess(stop.Node)
-		if found && stop.CanBoard && a.duration <= best.duration &&
-			origin.traverse(a, forward, departureTime) <= first.pattern.getTimes(first.run).getDeparture(from) &&
+		nodeAccess, found := origin.findAccess(stop.Node)
+		if found && stop.CanBoard && nodeAccess.duration <= best.duration &&
+			origin.traverse(nodeAccess, forward, departureTime) <= first.pattern.getTimes(first.run).getDeparture(from) &&
 			isRideCovered(r.coverages, first.pattern, from, first.to) {
-			best, first.from = a, from
+			best, first.from = nodeAccess, from
 		}
 	}
 	return best
@@ -28,11 +28,11 @@ func (r *request) chooseLastStop(last *ride, destination *terminal, arrivalTime 
 	best := access{duration: unreachable}
 	for to := last.from + 1; to <= last.pattern.getLastPosition(); to++ {
 		stop := last.pattern.stops[to]
-		a, found := destination.findAccess(stop.Node)
-		if found && stop.CanAlight && a.duration < best.duration &&
-			destination.traverse(a, forward, last.pattern.getTimes(last.run).getArrival(to)) <= arrivalTime &&
+		nodeAccess, found := destination.findAccess(stop.Node)
+		if found && stop.CanAlight && nodeAccess.duration < best.duration &&
+			destination.traverse(nodeAccess, forward, last.pattern.getTimes(last.run).getArrival(to)) <= arrivalTime &&
 			isRideCovered(r.coverages, last.pattern, last.from, to) {
-			best, last.to = a, to
+			best, last.to = nodeAccess, to
 		}
 	}
 	return best

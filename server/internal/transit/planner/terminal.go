@@ -48,17 +48,18 @@ func (t *terminal) getMode() routing.Mode {
 	return routing.ModeWalk
 }
 
-// traverse returns the earliest oriented time at which a ends, if it starts at startTime or later.
-func (t *terminal) traverse(a access, d direction, startTime seconds) seconds {
+// traverse returns the earliest oriented time at which nodeAccess ends, if it starts at startTime or later.
+func (t *terminal) traverse(nodeAccess access, searchDirection direction, startTime seconds) seconds {
 	if t.shuttle == nil {
-		return startTime + a.duration
+		return startTime + nodeAccess.duration
 	}
-	beforePickup, afterPickup := orientPair(d, t.shuttle.marginBefore, a.duration+t.shuttle.marginAfter)
-	return min(t.shuttle.findPickupTime(d, startTime+beforePickup)+afterPickup, unreachable)
+	beforePickup, afterPickup := orientPair(searchDirection,
+		t.shuttle.marginBefore, nodeAccess.duration+t.shuttle.marginAfter)
+	return min(t.shuttle.findPickupTime(searchDirection, startTime+beforePickup)+afterPickup, unreachable)
 }
 
 func (t *terminal) findAccess(node timetable.NodeIndex) (access, bool) {
-	index := slices.IndexFunc(t.accesses, func(a access) bool { return a.node == node })
+	index := slices.IndexFunc(t.accesses, func(nodeAccess access) bool { return nodeAccess.node == node })
 	if index < 0 {
 		return access{}, false
 	}
@@ -69,7 +70,7 @@ func (t *terminal) findAccess(node timetable.NodeIndex) (access, bool) {
 func (t *terminal) addAccesses(nodes []timetable.NodeIndex, endpoint Waypoint, estimate geo.Estimate) {
 	for _, node := range nodes {
 		added := access{node: node, duration: roundUpToMinute(estimate.Duration), endpoint: endpoint}
-		index := slices.IndexFunc(t.accesses, func(a access) bool { return a.node == node })
+		index := slices.IndexFunc(t.accesses, func(nodeAccess access) bool { return nodeAccess.node == node })
 		if index < 0 {
 			t.accesses = append(t.accesses, added)
 		} else if added.duration < t.accesses[index].duration {

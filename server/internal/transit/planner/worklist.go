@@ -42,11 +42,11 @@ func (q *patternQueue) reserve(patternCount int) {
 	}
 }
 
-func (q *patternQueue) add(v visit) {
-	if q.firstPositions[v.pattern] == notQueued {
-		q.members = append(q.members, v.pattern)
+func (q *patternQueue) add(patternVisit visit) {
+	if q.firstPositions[patternVisit.pattern] == notQueued {
+		q.members = append(q.members, patternVisit.pattern)
 	}
-	q.firstPositions[v.pattern] = min(q.firstPositions[v.pattern], v.position)
+	q.firstPositions[patternVisit.pattern] = min(q.firstPositions[patternVisit.pattern], patternVisit.position)
 }
 
 func (q *patternQueue) clear() {

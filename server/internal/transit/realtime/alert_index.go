@@ -79,8 +79,8 @@ func mergePeriods(first, second []routing.AlertPeriod) []routing.AlertPeriod {
 		return nil
 	}
 	periods := slices.Concat(first, second)
-	slices.SortFunc(periods, func(a, b routing.AlertPeriod) int {
-		return cmp.Or(a.Start.Compare(b.Start), a.End.Compare(b.End))
+	slices.SortFunc(periods, func(left, right routing.AlertPeriod) int {
+		return cmp.Or(left.Start.Compare(right.Start), left.End.Compare(right.End))
 	})
 	return slices.Compact(periods)
 }

@@ -88,10 +88,10 @@ func TestUndatedTripAlertDoesNotConcernTomorrowsRun(t *testing.T) {
 }
 
 func TestRouteTypeAlertDoesNotConcernAnotherFeed(t *testing.T) {
-	f := newFixture(t, nil)
-	f.schedule = timetable.New(timetable.NewFeed("other", gtfstest.LoadFeed(t, nil)))
+	fixture := newFixture(t, nil)
+	fixture.schedule = timetable.New(timetable.NewFeed("other", gtfstest.LoadFeed(t, nil)))
 
-	snapshot := f.pollEntities(t, formatAlert(`route_type: 3`, ""))
+	snapshot := fixture.pollEntities(t, formatAlert(`route_type: 3`, ""))
 
 	assert.Equal(t, snapshot.FindDepartureAlertIDs(todaysRun, 0), nil)
 }
@@ -104,26 +104,26 @@ func TestSelectorConcernsStopAItself(t *testing.T) {
 		`stop_id: "A" route_id: "R1"`: false,
 	} {
 		t.Run(selector, func(t *testing.T) {
-			f := newFixture(t, gtfstest.Files{"stops.txt": gtfstest.JoinRows(
+			fixture := newFixture(t, gtfstest.Files{"stops.txt": gtfstest.JoinRows(
 				"stop_id,stop_name,stop_lat,stop_lon,location_type,parent_station",
 				"station,熱海,35.1,139,1,", "A,熱海,35.1,139,0,station", "B,伊東,35.05,139", "C,下田,35,139",
 			)})
-			stop, _ := f.schedule.FindStop("test:A")
+			stop, _ := fixture.schedule.FindStop("test:A")
 
-			snapshot := f.pollEntities(t, formatAlert(selector, ""))
+			snapshot := fixture.pollEntities(t, formatAlert(selector, ""))
 
-			assert.Equal(t, len(snapshot.FindStopAlertIDs(stop, f.clock.Now())) == 1, expected)
+			assert.Equal(t, len(snapshot.FindStopAlertIDs(stop, fixture.clock.Now())) == 1, expected)
 		})
 	}
 }
 
 func TestAlertsWithIdenticalTextsAreListedOnceWithAllPeriods(t *testing.T) {
-	f := newFixture(t, nil)
+	fixture := newFixture(t, nil)
 	morning, evening := formatPeriod("10:00", "11:00"), formatPeriod("18:00", "19:00")
 
-	alerts := f.pollEntities(t,
+	alerts := fixture.pollEntities(t,
 		formatAlert(`stop_id: "A"`, evening), formatAlert(`stop_id: "B"`, morning), formatAlert(`stop_id: "C"`, morning),
-	).ListAlerts(f.clock.Now())
+	).ListAlerts(fixture.clock.Now())
 
 	assert.Equal(t, len(alerts), 1)
 	assert.Equal(t, alerts[0].ActivePeriods, []routing.AlertPeriod{
@@ -133,11 +133,11 @@ func TestAlertsWithIdenticalTextsAreListedOnceWithAllPeriods(t *testing.T) {
 }
 
 func TestRideNamesMergedAlertOnce(t *testing.T) {
-	f := newFixture(t, nil)
+	fixture := newFixture(t, nil)
 
-	snapshot := f.pollEntities(t, formatAlert(`stop_id: "A"`, ""), formatAlert(`route_id: "R1"`, ""))
+	snapshot := fixture.pollEntities(t, formatAlert(`stop_id: "A"`, ""), formatAlert(`route_id: "R1"`, ""))
 
-	assert.Equal(t, snapshot.FindRideAlertIDs(todaysRun, 0, 2), []string{snapshot.ListAlerts(f.clock.Now())[0].ID})
+	assert.Equal(t, snapshot.FindRideAlertIDs(todaysRun, 0, 2), []string{snapshot.ListAlerts(fixture.clock.Now())[0].ID})
 }
 
 func TestMergedAlertKeepsEachSelectorsOwnPeriod(t *testing.T) {
@@ -148,28 +148,29 @@ func TestMergedAlertKeepsEachSelectorsOwnPeriod(t *testing.T) {
 }
 
 func TestEndedAlertIsNotListed(t *testing.T) {
-	f := newFixture(t, nil)
+	fixture := newFixture(t, nil)
 
-	snapshot := f.pollEntities(t, formatAlert(`route_id: "R1"`, formatPeriod("08:00", "09:00")))
+	snapshot := fixture.pollEntities(t, formatAlert(`route_id: "R1"`, formatPeriod("08:00", "09:00")))
 
-	assert.Equal(t, snapshot.ListAlerts(f.clock.Now()), nil)
+	assert.Equal(t, snapshot.ListAlerts(fixture.clock.Now()), nil)
 }
 
 func TestAlertWithOldHeaderIsListed(t *testing.T) {
-	f := newFixture(t, nil)
+	fixture := newFixture(t, nil)
 
-	snapshot := f.pollBody(t, encodeMessage(t, f.clock.Now().Add(-48*time.Hour), formatAlert(`route_id: "R1"`, "")))
+	snapshot := fixture.pollBody(t,
+		encodeMessage(t, fixture.clock.Now().Add(-48*time.Hour), formatAlert(`route_id: "R1"`, "")))
 
-	assert.Equal(t, len(snapshot.ListAlerts(f.clock.Now())), 1)
+	assert.Equal(t, len(snapshot.ListAlerts(fixture.clock.Now())), 1)
 }
 
 func TestAlertExpiresAnHourAfterLastResponse(t *testing.T) {
-	f := newFixture(t, nil)
-	f.pollEntities(t, formatAlert(`route_id: "R1"`, ""))
+	fixture := newFixture(t, nil)
+	fixture.pollEntities(t, formatAlert(`route_id: "R1"`, ""))
 
-	f.clock.Advance(time.Hour + time.Second)
+	fixture.clock.Advance(time.Hour + time.Second)
 
-	assert.Equal(t, f.poller.UpdateSnapshot(f.schedule).ListAlerts(f.clock.Now()), nil)
+	assert.Equal(t, fixture.poller.UpdateSnapshot(fixture.schedule).ListAlerts(fixture.clock.Now()), nil)
 }
 
 func TestAlertTitle(t *testing.T) {
@@ -185,9 +186,9 @@ func TestAlertTitle(t *testing.T) {
 		"falls back to the effect":    {`effect: NO_SERVICE`, locale.Text{En: "Service suspended", Ja: "運休"}},
 	} {
 		t.Run(name, func(t *testing.T) {
-			f := newFixture(t, nil)
+			fixture := newFixture(t, nil)
 
-			alerts := f.pollEntities(t, "alert { "+testCase.fields+" }").ListAlerts(f.clock.Now())
+			alerts := fixture.pollEntities(t, "alert { "+testCase.fields+" }").ListAlerts(fixture.clock.Now())
 
 			assert.Equal(t, alerts[0].Title, testCase.expected)
 		})
@@ -196,10 +197,10 @@ func TestAlertTitle(t *testing.T) {
 
 func TestAlertKeepsOnlyWebURL(t *testing.T) {
 	for address, expected := range map[string]string{"https://bus.example/1": "https://bus.example/1", "tel:0558": ""} {
-		f := newFixture(t, nil)
+		fixture := newFixture(t, nil)
 
-		snapshot := f.pollEntities(t, formatAlert("", fmt.Sprintf("url { translation { text: %q } }", address)))
+		snapshot := fixture.pollEntities(t, formatAlert("", fmt.Sprintf("url { translation { text: %q } }", address)))
 
-		assert.Equal(t, snapshot.ListAlerts(f.clock.Now())[0].URL, expected)
+		assert.Equal(t, snapshot.ListAlerts(fixture.clock.Now())[0].URL, expected)
 	}
 }

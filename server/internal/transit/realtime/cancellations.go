@@ -35,7 +35,10 @@ func createRunKey(schedule *timetable.Timetable, run timetable.Run) runKey {
 
 func (c cancellationSet) addRun(schedule *timetable.Timetable, run timetable.Run, announcedAt time.Time) {
 	_, endTime := getTimeRange(schedule, run.Trip)
-	c[createRunKey(schedule, run)] = cancellation{announcedAt, max(endTime, timetable.Day).On(run.ServiceDate)}
+	c[createRunKey(schedule, run)] = cancellation{
+		announcedAt: announcedAt,
+		expiresAt:   max(endTime, timetable.Day).On(run.ServiceDate),
+	}
 }
 
 // reinstateRun removes a cancellation that was announced before announcedAt.

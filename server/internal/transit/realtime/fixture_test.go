@@ -42,17 +42,17 @@ type fixture struct {
 
 func newFixture(t *testing.T, overlay gtfstest.Files) *fixture {
 	t.Helper()
-	f := &fixture{clock: fakeclock.New(t, "2027-05-01T10:00:00+09:00")}
-	f.setFeed(gtfstest.LoadFeed(t, overlay))
+	result := &fixture{clock: fakeclock.New(t, "2027-05-01T10:00:00+09:00")}
+	result.setFeed(gtfstest.LoadFeed(t, overlay))
 	server := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
-		f.requestCount.Add(1)
-		f.handler.Load().ServeHTTP(writer, request)
+		result.requestCount.Add(1)
+		result.handler.Load().ServeHTTP(writer, request)
 	}))
 	t.Cleanup(server.Close)
-	f.url = server.URL + "/feed?key=" + sourceKey
-	f.poller = realtime.NewPoller(f.clock)
-	f.poller.SetURLs(map[string][]string{feedID: {f.url}})
-	return f
+	result.url = server.URL + "/feed?key=" + sourceKey
+	result.poller = realtime.NewPoller(result.clock)
+	result.poller.SetURLs(map[string][]string{feedID: {result.url}})
+	return result
 }
 
 func createStopTimes(rows ...string) gtfstest.Files {

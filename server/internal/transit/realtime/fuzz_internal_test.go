@@ -45,7 +45,8 @@ func FuzzMessageGivesConsistentSnapshot(f *testing.F) {
 			t.Skip("invalid message")
 		}
 
-		snapshot := buildSnapshot(schedule, []sourceState{{"test", message, true, true}}, cancellationSet{}, now)
+		state := sourceState{feedID: "test", message: message, hasLiveUpdates: true, hasCurrentAlerts: true}
+		snapshot := buildSnapshot(schedule, []sourceState{state}, cancellationSet{}, now)
 
 		for run, update := range snapshot.Overlay.All() {
 			assert.Equal(t, schedule.IsScheduled(run), true)

@@ -32,10 +32,10 @@ func TestFailedPollNamesCauseWithoutURL(t *testing.T) {
 		"invalid URL or HTTP response":     http.RedirectHandler("/%zz?key="+sourceKey, http.StatusFound).ServeHTTP,
 	} {
 		t.Run(expectedCause, func(t *testing.T) {
-			f := newFixture(t, nil)
-			f.setHandler(handler)
+			fixture := newFixture(t, nil)
+			fixture.setHandler(handler)
 
-			err := f.poller.PollSources(t.Context())
+			err := fixture.poller.PollSources(t.Context())
 
 			assertRedactedError(t, err, expectedCause)
 		})
@@ -43,27 +43,27 @@ func TestFailedPollNamesCauseWithoutURL(t *testing.T) {
 }
 
 func TestPollEndsAtDeadline(t *testing.T) {
-	f := newFixture(t, nil)
-	f.setHandler(func(_ http.ResponseWriter, request *http.Request) { <-request.Context().Done() })
+	fixture := newFixture(t, nil)
+	fixture.setHandler(func(_ http.ResponseWriter, request *http.Request) { <-request.Context().Done() })
 	ctx, cancel := context.WithTimeout(t.Context(), 50*time.Millisecond)
 	defer cancel()
 
-	assert.ErrorIs(t, f.poller.PollSources(ctx), context.DeadlineExceeded)
+	assert.ErrorIs(t, fixture.poller.PollSources(ctx), context.DeadlineExceeded)
 }
 
 func TestRedirectSendsNoReferer(t *testing.T) {
-	f := newFixture(t, nil)
+	fixture := newFixture(t, nil)
 	referers := make(chan string, 1)
-	f.setHandler(func(writer http.ResponseWriter, request *http.Request) {
+	fixture.setHandler(func(writer http.ResponseWriter, request *http.Request) {
 		if request.URL.Path == "/moved" {
 			referers <- request.Referer()
-			_, _ = writer.Write(encodeMessage(t, f.clock.Now()))
+			_, _ = writer.Write(encodeMessage(t, fixture.clock.Now()))
 			return
 		}
 		http.Redirect(writer, request, "/moved", http.StatusFound)
 	})
 
-	assert.NoError(t, f.poller.PollSources(t.Context()))
+	assert.NoError(t, fixture.poller.PollSources(t.Context()))
 
 	assert.Equal(t, <-referers, "")
 }
@@ -83,56 +83,56 @@ func (f *fixture) listRequestTimes(ctx context.Context, durationSec int) []int {
 }
 
 func TestFailingSourceBacksOffToTwoMinutes(t *testing.T) {
-	f := newFixture(t, nil)
-	f.setHandler(http.NotFound)
+	fixture := newFixture(t, nil)
+	fixture.setHandler(http.NotFound)
 
-	assert.Equal(t, f.listRequestTimes(t.Context(), 400), []int{0, 30, 90, 210, 330})
+	assert.Equal(t, fixture.listRequestTimes(t.Context(), 400), []int{0, 30, 90, 210, 330})
 }
 
 func TestRecoveredSourceIsPolledEvery15Seconds(t *testing.T) {
-	f := newFixture(t, nil)
-	f.setHandler(http.NotFound)
-	f.listRequestTimes(t.Context(), 90)
+	fixture := newFixture(t, nil)
+	fixture.setHandler(http.NotFound)
+	fixture.listRequestTimes(t.Context(), 90)
 
-	f.setBody(encodeMessage(t, f.clock.Now()))
+	fixture.setBody(encodeMessage(t, fixture.clock.Now()))
 
-	assert.Equal(t, f.listRequestTimes(t.Context(), 40), []int{0, 15, 30})
+	assert.Equal(t, fixture.listRequestTimes(t.Context(), 40), []int{0, 15, 30})
 }
 
 func TestFailedPollKeepsLiveData(t *testing.T) {
-	f := newFixture(t, nil)
-	f.pollEntities(t, delayedTrip)
-	f.setHandler(http.NotFound)
+	fixture := newFixture(t, nil)
+	fixture.pollEntities(t, delayedTrip)
+	fixture.setHandler(http.NotFound)
 
-	f.listRequestTimes(t.Context(), 60)
+	fixture.listRequestTimes(t.Context(), 60)
 
-	assert.Equal(t, f.describeRun(0, today), "480 480 480")
+	assert.Equal(t, fixture.describeRun(0, today), "480 480 480")
 }
 
 func TestSourceFollowsClockThatIsSetBack(t *testing.T) {
-	f := newFixture(t, nil)
-	f.pollEntities(t)
-	f.clock.Advance(-time.Minute)
+	fixture := newFixture(t, nil)
+	fixture.pollEntities(t)
+	fixture.clock.Advance(-time.Minute)
 
-	f.pollEntities(t, delayedTrip)
+	fixture.pollEntities(t, delayedTrip)
 
-	assert.Equal(t, f.describeRun(0, today), "480 480 480")
+	assert.Equal(t, fixture.describeRun(0, today), "480 480 480")
 }
 
 func TestSetURLsKeepsDataOfUnchangedSource(t *testing.T) {
-	f := newFixture(t, nil)
-	f.pollEntities(t, delayedTrip)
+	fixture := newFixture(t, nil)
+	fixture.pollEntities(t, delayedTrip)
 
-	f.poller.SetURLs(map[string][]string{feedID: {f.url}})
+	fixture.poller.SetURLs(map[string][]string{feedID: {fixture.url}})
 
-	assert.Equal(t, f.describeRun(0, today), "480 480 480")
+	assert.Equal(t, fixture.describeRun(0, today), "480 480 480")
 }
 
 func TestSetURLsDropsDataOfRemovedSource(t *testing.T) {
-	f := newFixture(t, nil)
-	f.pollEntities(t, delayedTrip)
+	fixture := newFixture(t, nil)
+	fixture.pollEntities(t, delayedTrip)
 
-	f.poller.SetURLs(nil)
+	fixture.poller.SetURLs(nil)
 
-	assert.Equal(t, f.describeRun(0, today), "scheduled")
+	assert.Equal(t, fixture.describeRun(0, today), "scheduled")
 }

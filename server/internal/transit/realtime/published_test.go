@@ -67,14 +67,15 @@ func TestPublishedHeaderOnlyMessageUpdatesNothing(t *testing.T) {
 }
 
 func TestPublishedAlertsMatchTheirTrips(t *testing.T) {
-	f := newFixture(t, nil)
+	fixture := newFixture(t, nil)
 
-	message, snapshot := f.pollPublishedMessage(t, "hiroden", "hiroden-alerts")
+	message, snapshot := fixture.pollPublishedMessage(t, "hiroden", "hiroden-alerts")
 
 	matchCount := 0
 	for _, entity := range message.GetEntity() {
-		run := f.findPublishedRun(t, entity.GetAlert().GetInformedEntity()[0].GetTrip(), clock.DateOf(f.clock.Now()))
-		matchCount += len(snapshot.FindRideAlertIDs(run, 0, len(f.schedule.Trips[run.Trip].Times)-1))
+		trip := entity.GetAlert().GetInformedEntity()[0].GetTrip()
+		run := fixture.findPublishedRun(t, trip, clock.DateOf(fixture.clock.Now()))
+		matchCount += len(snapshot.FindRideAlertIDs(run, 0, len(fixture.schedule.Trips[run.Trip].Times)-1))
 	}
 	assert.Equal(t, matchCount, 36)
 }

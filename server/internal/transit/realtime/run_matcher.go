@@ -44,7 +44,9 @@ func (m *runMatcher) listCandidateRuns(
 
 // listEquivalentRuns returns the runs on the same date with the same route, stops and times.
 func (m *runMatcher) listEquivalentRuns(run timetable.Run) []timetable.Run {
-	isSameStop := func(a, b timetable.TripStop) bool { return a.ChildStop == b.ChildStop && a.Sequence == b.Sequence }
+	isSameStop := func(left, right timetable.TripStop) bool {
+		return left.ChildStop == right.ChildStop && left.Sequence == right.Sequence
+	}
 	var runs []timetable.Run
 	for _, trip := range m.findTripsByStart(m.getTripStart(run.Trip)) {
 		if slices.Equal(m.schedule.Trips[trip].Times, m.schedule.Trips[run.Trip].Times) &&
@@ -68,7 +70,10 @@ func (m *runMatcher) selectScheduledRun(runs []timetable.Run) (timetable.Run, bo
 func (m *runMatcher) findTrips(feedID string, descriptor *gtfsrt.TripDescriptor) []timetable.TripIndex {
 	startTime := timetable.Seconds(gtfs.ParseTime(descriptor.GetStartTime()))
 	if descriptor.GetTripId() == "" {
-		trips := m.findTripsByStart(tripStart{timetable.FormatID(feedID, descriptor.GetRouteId()), startTime})
+		trips := m.findTripsByStart(tripStart{
+			routeID:   timetable.FormatID(feedID, descriptor.GetRouteId()),
+			startTime: startTime,
+		})
 		return slices.DeleteFunc(slices.Clone(trips), func(trip timetable.TripIndex) bool {
 			return !matchesDirection(descriptor.DirectionId, m.schedule.GetVariant(trip))
 		})
@@ -81,7 +86,9 @@ func (m *runMatcher) findTrips(feedID string, descriptor *gtfsrt.TripDescriptor)
 		scheduledStart, _ := getTimeRange(m.schedule, trip)
 		return (scheduledStart - startTime).ToDuration().Abs()
 	}
-	nearest := slices.MinFunc(trips, func(a, b timetable.TripIndex) int { return cmp.Compare(getOffset(a), getOffset(b)) })
+	nearest := slices.MinFunc(trips, func(left, right timetable.TripIndex) int {
+		return cmp.Compare(getOffset(left), getOffset(right))
+	})
 	isApproximate := m.schedule.GetVariant(nearest).Stops[0].Approximate
 	if offset := getOffset(nearest); offset == 0 || (isApproximate && offset <= maxStartTimeOffset) {
 		return []timetable.TripIndex{nearest}
@@ -102,7 +109,7 @@ func (m *runMatcher) findTripsByStart(start tripStart) []timetable.TripIndex {
 
 func (m *runMatcher) getTripStart(trip timetable.TripIndex) tripStart {
 	startTime, _ := getTimeRange(m.schedule, trip)
-	return tripStart{m.schedule.GetRoute(trip).ID, startTime}
+	return tripStart{routeID: m.schedule.GetRoute(trip).ID, startTime: startTime}
 }
 
 // matchesDirection is true if either side states no direction.

@@ -30,12 +30,12 @@ func TestUpdateWithoutStartDateAppliesToOneRun(t *testing.T) {
 		"this morning's in the evening":   {"07:00", "22:00", "2027-05-01 07:00:00"},
 	} {
 		t.Run(name, func(t *testing.T) {
-			f := newFixture(t, createStopTimes("T1,,"+testCase.departure+",A,10", "T1,"+testCase.departure+":30,,B,20"))
-			f.clock.Set(t, "2027-05-01T"+testCase.now+":00+09:00")
+			fixture := newFixture(t, createStopTimes("T1,,"+testCase.departure+",A,10", "T1,"+testCase.departure+":30,,B,20"))
+			fixture.clock.Set(t, "2027-05-01T"+testCase.now+":00+09:00")
 
-			snapshot := f.pollEntities(t, delayedTrip)
+			snapshot := fixture.pollEntities(t, delayedTrip)
 
-			assert.Equal(t, f.listUpdatedRuns(snapshot), []string{testCase.expected})
+			assert.Equal(t, fixture.listUpdatedRuns(snapshot), []string{testCase.expected})
 		})
 	}
 }
@@ -56,11 +56,11 @@ func TestTripDescriptor(t *testing.T) {
 		"duplicated trip is ignored":  {`trip_id: "T1" schedule_relationship: DUPLICATED`, nil},
 	} {
 		t.Run(name, func(t *testing.T) {
-			f := newFixture(t, nil)
+			fixture := newFixture(t, nil)
 
-			snapshot := f.pollEntities(t, formatUpdate(testCase.trip, firstStopDelay))
+			snapshot := fixture.pollEntities(t, formatUpdate(testCase.trip, firstStopDelay))
 
-			assert.Equal(t, f.listUpdatedRuns(snapshot), testCase.expected)
+			assert.Equal(t, fixture.listUpdatedRuns(snapshot), testCase.expected)
 		})
 	}
 }
@@ -76,34 +76,35 @@ func TestFrequencyBasedRun(t *testing.T) {
 		"is ambiguous without start_time":    {"0", "", nil},
 	} {
 		t.Run(name, func(t *testing.T) {
-			f := newFixture(t, gtfstest.Files{"frequencies.txt": gtfstest.JoinRows(
+			fixture := newFixture(t, gtfstest.Files{"frequencies.txt": gtfstest.JoinRows(
 				"trip_id,start_time,end_time,headway_secs,exact_times", "T1,10:00,11:00,1200,"+testCase.exactTimes,
 			)})
 
-			snapshot := f.pollEntities(t,
+			snapshot := fixture.pollEntities(t,
 				formatUpdate(fmt.Sprintf(`trip_id: "T1" start_time: %q schedule_relationship: CANCELED`, testCase.startTime)))
 
-			assert.Equal(t, f.listUpdatedRuns(snapshot), testCase.expected)
+			assert.Equal(t, fixture.listUpdatedRuns(snapshot), testCase.expected)
 		})
 	}
 }
 
 func TestUpdateAppliesOnlyToItsOwnFeed(t *testing.T) {
-	f := newFixture(t, nil)
+	fixture := newFixture(t, nil)
 	feed := gtfstest.LoadFeed(t, nil)
-	f.schedule = timetable.New(timetable.NewFeed("other", feed), timetable.NewFeed(feedID, feed))
+	fixture.schedule = timetable.New(timetable.NewFeed("other", feed), timetable.NewFeed(feedID, feed))
 
-	f.pollEntities(t, delayedTrip)
+	fixture.pollEntities(t, delayedTrip)
 
-	assert.Equal(t, []string{f.describeRun(0, today), f.describeRun(1, today)}, []string{"scheduled", "480 480 480"})
+	actual := []string{fixture.describeRun(0, today), fixture.describeRun(1, today)}
+	assert.Equal(t, actual, []string{"scheduled", "480 480 480"})
 }
 
 func TestEntityWithoutRequiredFieldLeavesOthersApplied(t *testing.T) {
-	f := newFixture(t, nil)
+	fixture := newFixture(t, nil)
 
-	f.pollEntities(t, `trip_update { delay: 60 }`, delayedTrip)
+	fixture.pollEntities(t, `trip_update { delay: 60 }`, delayedTrip)
 
-	assert.Equal(t, f.describeRun(0, today), "480 480 480")
+	assert.Equal(t, fixture.describeRun(0, today), "480 480 480")
 }
 
 // newSundayTripFixture has T1 only on Sunday, and the given stop times for T2, which runs today.
@@ -117,25 +118,25 @@ func newSundayTripFixture(t *testing.T, todaysStopTimes ...string) *fixture {
 }
 
 func TestDelayOfAnotherDaysTripAppliesToIdenticalTripToday(t *testing.T) {
-	f := newSundayTripFixture(t, "T2,10:00,,A,10", "T2,10:10,,B,20", "T2,10:20,,C,30")
+	fixture := newSundayTripFixture(t, "T2,10:00,,A,10", "T2,10:10,,B,20", "T2,10:20,,C,30")
 
-	f.pollEntities(t, delayedTrip)
+	fixture.pollEntities(t, delayedTrip)
 
-	assert.Equal(t, f.describeRun(1, today), "480 480 480")
+	assert.Equal(t, fixture.describeRun(1, today), "480 480 480")
 }
 
 func TestDelayOfAnotherDaysTripLeavesDifferentTripUnchanged(t *testing.T) {
-	f := newSundayTripFixture(t, "T2,10:00,,A,10", "T2,10:10,,C,20", "T2,10:20,,B,30")
+	fixture := newSundayTripFixture(t, "T2,10:00,,A,10", "T2,10:10,,C,20", "T2,10:20,,B,30")
 
-	f.pollEntities(t, delayedTrip)
+	fixture.pollEntities(t, delayedTrip)
 
-	assert.Equal(t, f.describeRun(1, today), "scheduled")
+	assert.Equal(t, fixture.describeRun(1, today), "scheduled")
 }
 
 func TestCancellationOfAnotherDaysTripLeavesIdenticalTripRunning(t *testing.T) {
-	f := newSundayTripFixture(t, "T2,10:00,,A,10", "T2,10:10,,B,20", "T2,10:20,,C,30")
+	fixture := newSundayTripFixture(t, "T2,10:00,,A,10", "T2,10:10,,B,20", "T2,10:20,,C,30")
 
-	f.pollEntities(t, cancelledTrip)
+	fixture.pollEntities(t, cancelledTrip)
 
-	assert.Equal(t, f.describeRun(1, today), "scheduled")
+	assert.Equal(t, fixture.describeRun(1, today), "scheduled")
 }

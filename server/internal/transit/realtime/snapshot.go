@@ -55,7 +55,9 @@ func buildSnapshot(
 	}
 	// Where two sources describe one run, the newer message is applied last and wins.
 	received := slices.DeleteFunc(slices.Clone(states), func(state sourceState) bool { return state.message == nil })
-	slices.SortStableFunc(received, func(a, b sourceState) int { return a.message.timestamp.Compare(b.message.timestamp) })
+	slices.SortStableFunc(received, func(left, right sourceState) int {
+		return left.message.timestamp.Compare(right.message.timestamp)
+	})
 	for _, state := range received {
 		for _, entity := range state.message.entities {
 			if entity.TripUpdate != nil {

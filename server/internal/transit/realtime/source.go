@@ -28,7 +28,7 @@ type source struct {
 	bodyHash     [sha256.Size]byte
 }
 
-// isDue is also true after the clock was set back.
+// isDue doubles the interval with each failure. It is also true after the clock was set back.
 func (s *source) isDue(now time.Time) bool {
 	elapsed := now.Sub(s.requestedAt)
 	return elapsed < 0 || elapsed >= pollInterval<<min(s.failureCount, maxBackoffExponent)

@@ -13,16 +13,16 @@ func TestDelayPassesSkippedStopAndEndsAtNoData(t *testing.T) {
 	for number := 1; number <= 8; number++ {
 		rows = append(rows, fmt.Sprintf("T1,10:%02[1]d:00,10:%02[1]d:00,%c,%d", 7*number, "ABC"[number%3], 10*number))
 	}
-	f := newFixture(t, createStopTimes(rows...))
+	fixture := newFixture(t, createStopTimes(rows...))
 
-	f.pollEntities(t, formatUpdate(`trip_id: "T1"`,
+	fixture.pollEntities(t, formatUpdate(`trip_id: "T1"`,
 		`stop_sequence: 20 arrival { delay: 300 }`,
 		`stop_sequence: 40 schedule_relationship: SKIPPED`,
 		`stop_sequence: 60 schedule_relationship: NO_DATA`,
 		`stop_sequence: 80 arrival { delay: 0 }`,
 	))
 
-	assert.Equal(t, f.describeRun(0, today), "? 300 300 skipped 300 ? ? 0")
+	assert.Equal(t, fixture.describeRun(0, today), "? 300 300 skipped 300 ? ? 0")
 }
 
 func TestStopUpdate(t *testing.T) {
@@ -40,31 +40,31 @@ func TestStopUpdate(t *testing.T) {
 		},
 	} {
 		t.Run(name, func(t *testing.T) {
-			f := newFixture(t, nil)
+			fixture := newFixture(t, nil)
 
-			f.pollEntities(t, formatUpdate(`trip_id: "T1" start_date: "20270501"`, testCase.stopUpdate))
+			fixture.pollEntities(t, formatUpdate(`trip_id: "T1" start_date: "20270501"`, testCase.stopUpdate))
 
-			assert.Equal(t, f.describeRun(0, today), testCase.expected)
+			assert.Equal(t, fixture.describeRun(0, today), testCase.expected)
 		})
 	}
 }
 
 func TestUnsortedStopUpdatesApplyInStopOrder(t *testing.T) {
-	f := newFixture(t, nil)
+	fixture := newFixture(t, nil)
 
-	f.pollEntities(t, formatUpdate(`trip_id: "T1"`, `stop_sequence: 30 arrival { delay: 60 }`, firstStopDelay))
+	fixture.pollEntities(t, formatUpdate(`trip_id: "T1"`, `stop_sequence: 30 arrival { delay: 60 }`, firstStopDelay))
 
-	assert.Equal(t, f.describeRun(0, today), "480 480 60")
+	assert.Equal(t, fixture.describeRun(0, today), "480 480 60")
 }
 
 func TestTripDelayAppliesUntilFirstStopUpdate(t *testing.T) {
-	f := newFixture(t, nil)
+	fixture := newFixture(t, nil)
 
-	f.pollEntities(t, `trip_update {
+	fixture.pollEntities(t, `trip_update {
 		trip { trip_id: "T1" } delay: 120 stop_time_update { stop_sequence: 30 arrival { delay: 0 } }
 	}`)
 
-	assert.Equal(t, f.describeRun(0, today), "120 120 0")
+	assert.Equal(t, fixture.describeRun(0, today), "120 120 0")
 }
 
 func TestUpdateOfLoopsSecondVisitLeavesFirstUnchanged(t *testing.T) {
@@ -74,19 +74,19 @@ func TestUpdateOfLoopsSecondVisitLeavesFirstUnchanged(t *testing.T) {
 		"by stop_id and order": {`stop_id: "B" schedule_relationship: NO_DATA`, `stop_id: "A" arrival { delay: 240 }`},
 	} {
 		t.Run(name, func(t *testing.T) {
-			f := newFixture(t, createStopTimes("T1,10:00,10:00,A,10", "T1,10:10,10:10,B,20", "T1,10:20,10:20,A,30"))
+			fixture := newFixture(t, createStopTimes("T1,10:00,10:00,A,10", "T1,10:10,10:10,B,20", "T1,10:20,10:20,A,30"))
 
-			f.pollEntities(t, formatUpdate(`trip_id: "T1"`, stopUpdates...))
+			fixture.pollEntities(t, formatUpdate(`trip_id: "T1"`, stopUpdates...))
 
-			assert.Equal(t, f.describeRun(0, today), "? ? 240")
+			assert.Equal(t, fixture.describeRun(0, today), "? ? 240")
 		})
 	}
 }
 
 func TestEarlyArrivalGivesNoLegOfNegativeLength(t *testing.T) {
-	f := newFixture(t, createStopTimes("T1,10:00,10:00,A,10", "T1,10:02,10:02,B,20"))
+	fixture := newFixture(t, createStopTimes("T1,10:00,10:00,A,10", "T1,10:02,10:02,B,20"))
 
-	snapshot := f.pollEntities(t, formatUpdate(`trip_id: "T1"`, `stop_sequence: 20 arrival { delay: -180 }`))
+	snapshot := fixture.pollEntities(t, formatUpdate(`trip_id: "T1"`, `stop_sequence: 20 arrival { delay: -180 }`))
 
 	assert.Equal(t, snapshot.Overlay.GetUpdate(timetable.Run{ServiceDate: today}).GetStop(1).ArrivalDelay, -120)
 }

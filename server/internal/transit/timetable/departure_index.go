@@ -43,7 +43,10 @@ func (t *Timetable) indexDepartures() {
 		for position, patternStop := range pattern.Stops {
 			if patternStop.CanBoard {
 				stop := t.ChildStops[t.Nodes[patternStop.Node].ChildStop].Stop
-				positionsByStop[stop] = append(positionsByStop[stop], patternPosition{&t.Patterns[index], int32(position)})
+				positionsByStop[stop] = append(positionsByStop[stop], patternPosition{
+					pattern:  &t.Patterns[index],
+					position: int32(position),
+				})
 			}
 		}
 	}
@@ -70,8 +73,12 @@ func (t *Timetable) sortDepartures(positions []patternPosition) []scheduledDepar
 			})
 		}
 	}
-	slices.SortFunc(departures, func(a, b scheduledDeparture) int {
-		return cmp.Or(cmp.Compare(a.time, b.time), cmp.Compare(a.trip, b.trip), cmp.Compare(a.position, b.position))
+	slices.SortFunc(departures, func(left, right scheduledDeparture) int {
+		return cmp.Or(
+			cmp.Compare(left.time, right.time),
+			cmp.Compare(left.trip, right.trip),
+			cmp.Compare(left.position, right.position),
+		)
 	})
 	return departures
 }

@@ -56,7 +56,7 @@ func (t *Timetable) FindLastDepartureTime(stop StopIndex, serviceDate clock.Date
 
 func (t *Timetable) isServed(departure scheduledDeparture, serviceDate clock.Date, overlay *Overlay) bool {
 	return t.Services[departure.service].RunsOn(serviceDate) &&
-		overlay.GetUpdate(Run{departure.trip, serviceDate}).ServesStop(int(departure.position))
+		overlay.GetUpdate(Run{Trip: departure.trip, ServiceDate: serviceDate}).ServesStop(int(departure.position))
 }
 
 // departureCollector holds the state of one ListDepartures call.
@@ -75,13 +75,14 @@ func (c *departureCollector) addServiceDate(serviceDate clock.Date, dayStart Sec
 		func(departure scheduledDeparture, time Seconds) int { return int(departure.time - time) })
 	for index := first; index < len(c.scheduled); index++ {
 		scheduled := c.scheduled[index]
-		if len(c.departures) == c.maxCount && dayStart+scheduled.time+minDelay >= c.departures[c.maxCount-1].expectedTime {
+		if len(c.departures) == c.maxCount &&
+			dayStart+scheduled.time+minDelay >= c.departures[c.maxCount-1].expectedTime {
 			return
 		}
 		if !c.timetable.Services[scheduled.service].RunsOn(serviceDate) {
 			continue
 		}
-		run, position := Run{scheduled.trip, serviceDate}, int(scheduled.position)
+		run, position := Run{Trip: scheduled.trip, ServiceDate: serviceDate}, int(scheduled.position)
 		expectedTime := dayStart + scheduled.time + c.overlay.GetUpdate(run).GetStop(position).DepartureDelay
 		if expectedTime >= c.startTime {
 			c.insert(Departure{Run: run, Position: position, expectedTime: expectedTime, index: index})
@@ -99,12 +100,12 @@ func (c *departureCollector) insert(departure Departure) {
 }
 
 func (c *departureCollector) isLastOfDay(departure Departure) bool {
-	t, current, serviceDate := c.timetable, c.scheduled[departure.index], departure.Run.ServiceDate
+	schedule, current, serviceDate := c.timetable, c.scheduled[departure.index], departure.Run.ServiceDate
 	for _, later := range c.scheduled[departure.index+1:] {
 		if later.heading.matches(current.heading) && later.trip != current.trip &&
-			t.isServed(later, serviceDate, c.overlay) {
+			schedule.isServed(later, serviceDate, c.overlay) {
 			return false
 		}
 	}
-	return t.isServed(current, serviceDate, c.overlay)
+	return schedule.isServed(current, serviceDate, c.overlay)
 }

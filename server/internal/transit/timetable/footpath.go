@@ -66,8 +66,11 @@ func (t *Timetable) ListFootpaths(position geo.Point, maxMeters float64) []Footp
 			footpaths = append(footpaths, Footpath{ChildStop: childStop, Walk: walk})
 		}
 	}
-	slices.SortFunc(footpaths, func(a, b Footpath) int {
-		return cmp.Or(cmp.Compare(a.Walk.DistanceMeters, b.Walk.DistanceMeters), cmp.Compare(a.ChildStop, b.ChildStop))
+	slices.SortFunc(footpaths, func(left, right Footpath) int {
+		return cmp.Or(
+			cmp.Compare(left.Walk.DistanceMeters, right.Walk.DistanceMeters),
+			cmp.Compare(left.ChildStop, right.ChildStop),
+		)
 	})
 	return footpaths
 }

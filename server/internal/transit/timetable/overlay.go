@@ -57,11 +57,11 @@ type Overlay struct {
 
 // NewOverlay takes ownership of updates, whose delays must be 0 unless the state is StopLive. It
 // raises delays, also at stops without data, so that no vehicle's expected times decrease.
-func NewOverlay(t *Timetable, updates map[Run]RunUpdate) *Overlay {
+func NewOverlay(schedule *Timetable, updates map[Run]RunUpdate) *Overlay {
 	for run, update := range updates {
-		enforceTimeOrder(t.Trips[run.Trip].Times, update.Stops, -Day)
+		enforceTimeOrder(schedule.Trips[run.Trip].Times, update.Stops, -Day)
 	}
-	t.delayContinuations(updates)
+	schedule.delayContinuations(updates)
 	overlay := &Overlay{updates: updates}
 	for _, update := range updates {
 		for _, stop := range update.Stops {

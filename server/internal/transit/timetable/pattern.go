@@ -27,7 +27,7 @@ func (t *Timetable) buildPatterns() {
 		stops := make([]PatternStop, len(variant.Stops))
 		for position, stop := range variant.Stops {
 			node := t.internNode(stop.ChildStop, trips[0], isNamedByRule)
-			stops[position] = PatternStop{node, stop.CanBoard, stop.CanAlight}
+			stops[position] = PatternStop{Node: node, CanBoard: stop.CanBoard, CanAlight: stop.CanAlight}
 		}
 		for _, orderedTrips := range t.splitOvertakingTrips(trips) {
 			for _, trip := range orderedTrips {
@@ -83,8 +83,11 @@ func (t *Timetable) listCanonicalVariants() []VariantIndex {
 
 // splitOvertakingTrips sorts trips, and puts each in the first list where it keeps the order.
 func (t *Timetable) splitOvertakingTrips(trips []TripIndex) [][]TripIndex {
-	slices.SortFunc(trips, func(a, b TripIndex) int {
-		return cmp.Or(slices.CompareFunc(t.Trips[a].Times, t.Trips[b].Times, compareDepartures), cmp.Compare(a, b))
+	slices.SortFunc(trips, func(left, right TripIndex) int {
+		return cmp.Or(
+			slices.CompareFunc(t.Trips[left].Times, t.Trips[right].Times, compareDepartures),
+			cmp.Compare(left, right),
+		)
 	})
 	var lists [][]TripIndex
 	for _, trip := range trips {
@@ -100,7 +103,7 @@ func (t *Timetable) splitOvertakingTrips(trips []TripIndex) [][]TripIndex {
 	return lists
 }
 
-func compareDepartures(a, b StopTime) int { return cmp.Compare(a.Departure, b.Departure) }
+func compareDepartures(left, right StopTime) int { return cmp.Compare(left.Departure, right.Departure) }
 
 // isNeverLater reports whether trip is at no stop later than other is when shifted by otherOffset.
 func (t *Timetable) isNeverLater(trip, other TripIndex, otherOffset Seconds) bool {

@@ -57,7 +57,8 @@ func (t *Timetable) delayContinuation(updates map[Run]RunUpdate, run, next Run) 
 	}
 	if len(nextUpdate.Stops) == 0 {
 		delay := arrivalTime - nextTimes[0].Departure
-		nextUpdate.Stops = slices.Repeat([]StopUpdate{{StopLive, delay, delay}}, len(nextTimes))
+		delayed := StopUpdate{State: StopLive, ArrivalDelay: delay, DepartureDelay: delay}
+		nextUpdate.Stops = slices.Repeat([]StopUpdate{delayed}, len(nextTimes))
 		updates[next] = nextUpdate
 	}
 	enforceTimeOrder(nextTimes, nextUpdate.Stops, arrivalTime)

@@ -45,17 +45,17 @@ type Timetable struct {
 
 // New merges feeds, whose ids must be distinct.
 func New(feeds ...*Feed) *Timetable {
-	t := &Timetable{Feeds: feeds}
+	merged := &Timetable{Feeds: feeds}
 	for index, feed := range feeds {
-		t.appendFeed(FeedIndex(index), &feed.tables)
+		merged.appendFeed(FeedIndex(index), &feed.tables)
 	}
-	t.indexTrips()
-	t.groupChildStops()
-	t.indexServedStops()
-	t.buildPatterns()
-	t.buildTransfers()
-	t.indexDepartures()
-	return t
+	merged.indexTrips()
+	merged.groupChildStops()
+	merged.indexServedStops()
+	merged.buildPatterns()
+	merged.buildTransfers()
+	merged.indexDepartures()
+	return merged
 }
 
 // FormatID returns the id of a feed's stop, route or trip in a Timetable and in the API.

@@ -50,7 +50,10 @@ func (t *Timetable) listTransferFootpaths(from ChildStopIndex, rules []transferR
 	for _, rule := range rules {
 		to := rule.to.childStop
 		if !slices.ContainsFunc(footpaths, func(footpath Footpath) bool { return footpath.ChildStop == to }) {
-			footpaths = append(footpaths, Footpath{to, geo.EstimateWalk(position, t.ChildStops[to].Position)})
+			footpaths = append(footpaths, Footpath{
+				ChildStop: to,
+				Walk:      geo.EstimateWalk(position, t.ChildStops[to].Position),
+			})
 		}
 	}
 	return footpaths

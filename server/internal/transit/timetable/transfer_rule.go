@@ -73,7 +73,10 @@ func (c *feedCompiler) addTransferRules() {
 // addContinuation ignores trips with frequencies, since a row cannot say which of their runs it links.
 func (c *feedCompiler) addContinuation(from, to gtfs.TripIndex) {
 	if len(c.source.Trips[from].Frequencies) == 0 && len(c.source.Trips[to].Frequencies) == 0 {
-		c.Continuations = append(c.Continuations, Continuation{c.firstTripBySource[from], c.firstTripBySource[to]})
+		c.Continuations = append(c.Continuations, Continuation{
+			From: c.firstTripBySource[from],
+			To:   c.firstTripBySource[to],
+		})
 	}
 }
 

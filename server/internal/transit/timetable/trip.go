@@ -86,7 +86,10 @@ func (c *feedCompiler) addTrips() {
 func (c *feedCompiler) addTrip(source *gtfs.Trip, variant VariantIndex, offsetSec int32) {
 	times := make([]StopTime, len(source.StopTimes))
 	for position, stopTime := range source.StopTimes {
-		times[position] = StopTime{Seconds(stopTime.Arrival + offsetSec), Seconds(stopTime.Departure + offsetSec)}
+		times[position] = StopTime{
+			Arrival:   Seconds(stopTime.Arrival + offsetSec),
+			Departure: Seconds(stopTime.Departure + offsetSec),
+		}
 	}
 	c.LatestTime = max(c.LatestTime, times[len(times)-1].Departure)
 	c.Trips = append(c.Trips, Trip{
