@@ -16,6 +16,7 @@ import (
 	"kinme.app/server/internal/clock"
 	"kinme.app/server/internal/keyedhash"
 	"kinme.app/server/internal/locale"
+	"kinme.app/server/internal/mail"
 	"kinme.app/server/internal/ratelimit"
 	"kinme.app/server/internal/validation"
 )
@@ -55,8 +56,8 @@ func NewCodeIssuer(pool *pgxpool.Pool, clock clock.Clock, authCodeKey, purpose s
 }
 
 // IssueCode passes a new code to deliver, and then stores it in place of the recipient's previous
-// one. If deliver fails, it returns ErrMailUnavailable, the previous code stays valid, and the
-// request counts only against the client address's limit.
+// one. If deliver fails, the previous code stays valid, and the request counts only against the
+// client address's limit.
 func (i *CodeIssuer) IssueCode(
 	ctx context.Context, request CodeRequest, deliver func(ctx context.Context, recipient Recipient, code string) error,
 ) error {
@@ -82,7 +83,7 @@ func (i *CodeIssuer) IssueCode(
 
 	recipient := Recipient{Email: email, Language: cmp.Or(request.Language, locale.English)}
 	if err := deliver(ctx, recipient, code); err != nil {
-		return errors.Join(ErrMailUnavailable, err, ratelimit.RemoveEvent(ctx, i.pool, now, resendBucket, emailBucket))
+		return errors.Join(convertDeliveryError(err), ratelimit.RemoveEvent(ctx, i.pool, now, resendBucket, emailBucket))
 	}
 	_, err = i.pool.Exec(ctx, `
 		INSERT INTO one_time_codes (email_hash, code_hash, language, failed_attempt_count, expires_at)
@@ -91,6 +92,13 @@ func (i *CodeIssuer) IssueCode(
 		i.hasher.ComputeHash("email", email), i.hasher.ComputeHash("code", email, code),
 		recipient.Language, now.Add(codeLifetime))
 	return err
+}
+
+func convertDeliveryError(err error) error {
+	if errors.Is(err, mail.ErrRecipientRefused) {
+		return apperror.NewFieldError("email", "must be an address that receives mail")
+	}
+	return errors.Join(ErrMailUnavailable, err)
 }
 
 func generateCode() (string, error) {

@@ -184,3 +184,14 @@ func TestJobKeepsUnexpiredCode(t *testing.T) {
 
 	server.VerifyCode(t, email, code).AssertStatus(t, http.StatusOK)
 }
+
+func TestNormalizeEmailRemovesInvisibleCharacters(t *testing.T) {
+	assert.Equal(t, account.NormalizeEmail("\u202aaiko\u200b@example.com \u202c"), "aiko@example.com")
+}
+
+func TestCodeRequestNamesEmailThatMailServerRefuses(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	server.RequestCode(t, "aiko@example.invalid").AssertError(t, api.ErrorCodeValidationFailed, "email")
+}

@@ -44,6 +44,11 @@ func LockUser(ctx context.Context, tx pgx.Tx, userID uuid.UUID) error {
 	return err
 }
 
+// GetUser returns any user for the operator, or apperror.ErrNotFound.
+func (s *Service) GetUser(ctx context.Context, id uuid.UUID) (User, error) {
+	return postgres.QueryOne[User](ctx, s.pool, "SELECT "+userColumns+" FROM users WHERE id = $1", id)
+}
+
 // FindUserByEmail returns the user with that address, or apperror.ErrNotFound.
 func (s *Service) FindUserByEmail(ctx context.Context, email string) (User, error) {
 	const query = "SELECT " + userColumns + " FROM users WHERE email = $1"
@@ -53,7 +58,7 @@ func (s *Service) FindUserByEmail(ctx context.Context, email string) (User, erro
 // UpdateUser changes the user's name or language.
 func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, update UserUpdate) (User, error) {
 	if update.DisplayName != nil {
-		update.DisplayName = new(strings.TrimSpace(*update.DisplayName))
+		update.DisplayName = new(normalizeName(*update.DisplayName))
 	}
 	if err := validation.ValidateStruct(update); err != nil {
 		return User{}, err
@@ -69,6 +74,14 @@ func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, update UserU
 		return User{}, apperror.ErrUnauthorized
 	}
 	return user, err
+}
+
+// normalizeName trims name, and returns "" for one without a visible character.
+func normalizeName(name string) string {
+	if strings.TrimSpace(removeFormatCharacters(name)) == "" {
+		return ""
+	}
+	return strings.TrimSpace(name)
 }
 
 // DeleteUser runs every DeletionStep and deletes the user with its sessions, all or nothing.

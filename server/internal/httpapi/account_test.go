@@ -118,3 +118,14 @@ func TestSessionIsRenewedByUse(t *testing.T) {
 
 	getAccount(t, server, token).AssertStatus(t, http.StatusOK)
 }
+
+func TestUpdateAccountRefusesInvisibleName(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	token := server.SignIn(t, "aiko@example.com").Token
+	body := map[string]string{"displayName": "\u200b \u200b"}
+
+	response := server.Send(t, apitest.Request{Method: http.MethodPatch, Path: "/account", Token: token, Body: body})
+
+	response.AssertError(t, api.ErrorCodeValidationFailed, "displayName")
+}

@@ -8,6 +8,7 @@ import (
 	"fmt"
 	netmail "net/mail"
 	"net/url"
+	"slices"
 	"strconv"
 	"time"
 
@@ -19,7 +20,15 @@ import (
 // sendTimeout is shorter than the app's request timeout, so the app gets a definite refusal.
 const sendTimeout = 10 * time.Second
 
-var defaultPortByScheme = map[string]string{"smtp": "587", "smtps": "465"}
+// ErrRecipientRefused reports that the SMTP server knows the recipient's address to be undeliverable.
+var ErrRecipientRefused = errors.New("send mail: the SMTP server refused the recipient's address")
+
+var (
+	defaultPortByScheme = map[string]string{"smtp": "587", "smtps": "465"}
+	// recipientStatusCodes are the enhanced status codes for an unknown mailbox, an unknown domain,
+	// invalid syntax and an unsupported non-ASCII address.
+	recipientStatusCodes = []string{"5.1.1", "5.1.2", "5.1.3", "5.6.7"}
+)
 
 // Message is one plain-text message.
 type Message struct {
@@ -79,15 +88,34 @@ func (c *Client) Send(ctx context.Context, message Message) error {
 	envelope.Subject(message.Subject)
 	envelope.SetBodyString(gomail.TypeTextPlain, message.Text)
 
+	// go-mail applies ctx only to the dial, and restarts its own timeout at each later stage.
+	ctx, cancel := context.WithTimeout(ctx, sendTimeout)
+	defer cancel()
+	result := make(chan error, 1)
+	go func() { result <- c.deliverEnvelope(ctx, envelope) }()
+	select {
+	case err := <-result:
+		return err
+	case <-ctx.Done():
+		return fmt.Errorf("send mail: %w", ctx.Err())
+	}
+}
+
+func (c *Client) deliverEnvelope(ctx context.Context, envelope *gomail.Msg) error {
 	client, err := gomail.NewClient(c.host, c.options...)
 	if err != nil {
 		return fmt.Errorf("create the SMTP client: %w", err)
 	}
-	ctx, cancel := context.WithTimeout(ctx, sendTimeout)
-	defer cancel()
 	err = client.DialAndSendWithContext(ctx, envelope)
-	if sendError, ok := errors.AsType[*gomail.SendError](err); ok {
+	sendError, isSendError := errors.AsType[*gomail.SendError](err)
+	switch {
+	case envelope.IsDelivered():
+		return nil // A failed RSET or QUIT does not undo the delivery.
+	case !isSendError:
+		return err
+	case sendError.Reason == gomail.ErrSMTPRcptTo && slices.Contains(recipientStatusCodes, sendError.EnhancedStatusCode()):
+		return ErrRecipientRefused
+	default:
 		return fmt.Errorf("send mail: %s: SMTP status %d", sendError.Reason, sendError.ErrorCode())
 	}
-	return err
 }

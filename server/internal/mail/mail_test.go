@@ -1,8 +1,12 @@
 package mail_test
 
 import (
+	"context"
+	"net"
+	"net/textproto"
 	"strings"
 	"testing"
+	"time"
 
 	"kinme.app/server/internal/mail"
 	"kinme.app/server/test/assert"
@@ -53,4 +57,43 @@ func TestInvalidURLErrorOmitsPassword(t *testing.T) {
 	if err == nil || strings.Contains(err.Error(), "secret") {
 		t.Errorf("NewClient error = %v, expected one without the password", err)
 	}
+}
+
+// newScriptedClient returns a client whose one connection is passed to serve.
+func newScriptedClient(t *testing.T, serve func(connection *textproto.Conn)) *mail.Client {
+	t.Helper()
+	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
+	assert.NoError(t, err)
+	t.Cleanup(func() { listener.Close() })
+	go func() {
+		if connection, err := listener.Accept(); err == nil {
+			defer connection.Close()
+			serve(textproto.NewConn(connection))
+		}
+	}()
+	client, err := mail.NewClient("smtp://"+listener.Addr().String(), sender)
+	assert.NoError(t, err)
+	return client
+}
+
+func TestSendSucceedsWhenServerDisconnectsAfterAcceptingMessage(t *testing.T) {
+	client := newScriptedClient(t, func(connection *textproto.Conn) {
+		_ = connection.PrintfLine("220 Ready")
+		for command, err := connection.ReadLine(); err == nil && command != "DATA"; command, err = connection.ReadLine() {
+			_ = connection.PrintfLine("250 OK")
+		}
+		_ = connection.PrintfLine("354 Continue")
+		_, _ = connection.ReadDotBytes()
+		_ = connection.PrintfLine("250 Queued")
+	})
+
+	assert.NoError(t, client.Send(t.Context(), mail.Message{To: "a@example.com"}))
+}
+
+func TestSendReturnsWhenContextEndsBeforeServerGreets(t *testing.T) {
+	client := newScriptedClient(t, func(*textproto.Conn) { <-t.Context().Done() })
+	ctx, cancel := context.WithTimeout(t.Context(), 100*time.Millisecond)
+	defer cancel()
+
+	assert.ErrorIs(t, client.Send(ctx, mail.Message{To: "a@example.com"}), context.DeadlineExceeded)
 }

@@ -9,6 +9,7 @@ import (
 	"mime/quotedprintable"
 	"net"
 	"net/mail"
+	"regexp"
 	"slices"
 	"strings"
 	"sync"
@@ -73,7 +74,11 @@ func (*session) Logout() error { return nil }
 
 func (s *session) Reset() { s.recipients = nil }
 
+// Rcpt refuses the reserved top-level domain "invalid", as a server does for an unknown domain.
 func (s *session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
+	if strings.HasSuffix(recipient, ".invalid") {
+		return &smtp.SMTPError{Code: 550, EnhancedCode: smtp.EnhancedCode{5, 1, 2}, Message: "Domain not found"}
+	}
 	s.recipients = append(s.recipients, strings.ToLower(recipient))
 	return nil
 }
@@ -102,4 +107,15 @@ func decodeMessage(reader io.Reader) (Message, error) {
 	}
 	text, err := io.ReadAll(quotedprintable.NewReader(parsed.Body))
 	return Message{Subject: subject, Text: strings.ReplaceAll(string(text), "\r\n", "\n")}, err
+}
+
+var codePattern = regexp.MustCompile(`\b\d{6}\b`)
+
+// GetLatestCode returns the one-time code in recipient's newest message, or "" if there is none.
+func (s *Server) GetLatestCode(recipient string) string {
+	messages := s.ListMessages(recipient)
+	if len(messages) == 0 {
+		return ""
+	}
+	return codePattern.FindString(messages[0].Text)
 }
