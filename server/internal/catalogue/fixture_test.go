@@ -10,6 +10,7 @@ import (
 	"kinme.app/server/internal/catalogue"
 	"kinme.app/server/test/assert"
 	"kinme.app/server/test/fakeclock"
+	"kinme.app/server/test/testcatalogue"
 	"kinme.app/server/test/testdb"
 )
 
@@ -22,7 +23,9 @@ type catalogueFixture struct {
 func newFixture(t *testing.T) catalogueFixture {
 	t.Helper()
 	pool, fakeClock := testdb.New(t), fakeclock.New(t, "2027-05-01T09:41:00+09:00")
-	return catalogueFixture{service: catalogue.NewService(pool, fakeClock), pool: pool, clock: fakeClock}
+	service := catalogue.NewService(pool, fakeClock)
+	testcatalogue.SaveSeller(t, service)
+	return catalogueFixture{service: service, pool: pool, clock: fakeClock}
 }
 
 func (f catalogueFixture) beginTransaction(t *testing.T) pgx.Tx {

@@ -1,6 +1,7 @@
 package catalogue
 
 import (
+	"cmp"
 	"slices"
 	"time"
 
@@ -78,6 +79,17 @@ func (p POI) IsOpenOn(date clock.Date) bool {
 	}
 	isOnWeekday := func(period OpeningPeriod) bool { return period.Weekday == date.Weekday() }
 	return len(p.WeeklyHours) == 0 || slices.ContainsFunc(p.WeeklyHours, isOnWeekday)
+}
+
+// GetClosingTime returns the end of date's last opening period, or the end of date if it has none.
+func (p POI) GetClosingTime(date clock.Date) time.Time {
+	var closes clock.TimeOfDay
+	for _, period := range p.WeeklyHours {
+		if period.Weekday == date.Weekday() {
+			closes = max(closes, period.Closes)
+		}
+	}
+	return cmp.Or(closes, clock.EndOfDay).On(date)
 }
 
 // SellsTickets reports whether the point of interest's tickets are on sale.

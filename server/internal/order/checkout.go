@@ -10,7 +10,6 @@ import (
 
 	"kinme.app/server/internal/account"
 	"kinme.app/server/internal/apperror"
-	"kinme.app/server/internal/clock"
 	"kinme.app/server/internal/payment"
 	"kinme.app/server/internal/postgres"
 	"kinme.app/server/internal/ticket"
@@ -79,7 +78,7 @@ func (s *Service) findOrInsertOrder(
 func insertPendingOrder(
 	ctx context.Context, tx pgx.Tx, user account.User, request Request, now time.Time,
 ) (checkout, error) {
-	terms, err := resolveTerms(ctx, tx, request, clock.DateOf(now))
+	terms, err := resolveTerms(ctx, tx, request, now)
 	if err != nil {
 		return checkout{}, err
 	}

@@ -3,6 +3,7 @@ package order_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -150,6 +151,38 @@ func TestTicketIsNotSoldForClosedDate(t *testing.T) {
 	response := fixture.Buyer.SendOrder(t, "key", request)
 
 	response.AssertError(t, api.ErrorCodeVenueClosed, "")
+}
+
+func TestTicketForTodayIsSoldUntilLastClosingTime(t *testing.T) {
+	t.Parallel()
+	fixture := apitest.NewSalesFixture(t)
+	fixture.POI.WeeklyHours = []catalogue.OpeningPeriod{
+		{Weekday: time.Saturday, Opens: 9 * 60, Closes: 12 * 60}, {Weekday: time.Saturday, Opens: 13 * 60, Closes: 17 * 60},
+	}
+	testcatalogue.SavePOI(t, fixture.Catalogue, fixture.POI)
+	for timeOfDay, expectedStatus := range map[string]int{
+		"12:30:00": http.StatusCreated, "16:59:59": http.StatusCreated, "17:00:00": http.StatusUnprocessableEntity,
+	} {
+		fixture.Clock.Set(t, "2027-05-01T"+timeOfDay+"+09:00")
+
+		response := fixture.Buyer.SendOrder(t, timeOfDay, apitest.NewTicketRequest(t, fixture.POI, "2027-05-01"))
+
+		response.AssertStatus(t, expectedStatus)
+	}
+}
+
+func TestNothingIsSoldBeforeSellerIsSaved(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	buyer := server.CreateBuyer(t, "aiko@example.com")
+	product := testcatalogue.SaveProduct(t, server.Catalogue, testcatalogue.NewProduct())
+	poi := testcatalogue.SavePOI(t, server.Catalogue, testcatalogue.NewTicketPOI())
+
+	for _, request := range []api.OrderRequest{
+		apitest.NewPassRequest(t, product, "2027-05-01", 1), apitest.NewTicketRequest(t, poi, "2027-05-01"),
+	} {
+		buyer.SendOrder(t, "key", request).AssertError(t, api.ErrorCodeNotOnSale, "")
+	}
 }
 
 func TestOrderKeepsNameAndPriceAtSale(t *testing.T) {

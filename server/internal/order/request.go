@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"errors"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -49,18 +50,21 @@ func (r Request) matchesOrder(order Order) bool {
 		r.StartDate == order.FirstDate && r.Quantity == order.Quantity && r.ExpectedTotalJPY == order.GetTotalJPY()
 }
 
-// resolveTerms checks request against today's date and the catalogue, and returns what it buys.
-func resolveTerms(ctx context.Context, tx pgx.Tx, request Request, today clock.Date) (ticket.Terms, error) {
+// resolveTerms checks request against the clock and the catalogue, and returns what it buys.
+func resolveTerms(ctx context.Context, tx pgx.Tx, request Request, now time.Time) (ticket.Terms, error) {
+	today := clock.DateOf(now)
 	lastStartDate := today.AddDays(maxDaysInAdvance)
 	if request.StartDate.Before(today) || request.StartDate.After(lastStartDate) {
 		return ticket.Terms{}, apperror.NewFieldError(
 			"startDate", "must be from %s to %s, got %s", today, lastStartDate, request.StartDate)
 	}
-	readTerms := readPassTerms
-	if request.getKind() == ticket.KindTicket {
-		readTerms = readTicketTerms
+	var terms ticket.Terms
+	var err error
+	if request.getKind() == ticket.KindPass {
+		terms, err = readPassTerms(ctx, tx, request)
+	} else {
+		terms, err = readTicketTerms(ctx, tx, request, now)
 	}
-	terms, err := readTerms(ctx, tx, request)
 	if errors.Is(err, apperror.ErrNotFound) {
 		return ticket.Terms{}, ErrNotOnSale
 	}
@@ -94,7 +98,7 @@ func readPassTerms(ctx context.Context, tx pgx.Tx, request Request) (ticket.Term
 	}, nil
 }
 
-func readTicketTerms(ctx context.Context, tx pgx.Tx, request Request) (ticket.Terms, error) {
+func readTicketTerms(ctx context.Context, tx pgx.Tx, request Request, now time.Time) (ticket.Terms, error) {
 	poi, err := catalogue.MarkPOISold(ctx, tx, request.POIID)
 	if err != nil {
 		return ticket.Terms{}, err
@@ -102,7 +106,8 @@ func readTicketTerms(ctx context.Context, tx pgx.Tx, request Request) (ticket.Te
 	if !poi.SellsTickets() {
 		return ticket.Terms{}, ErrNotOnSale
 	}
-	if !poi.IsOpenOn(request.StartDate) {
+	// A ticket bought after today's closing time could be neither used nor refunded.
+	if !poi.IsOpenOn(request.StartDate) || !now.Before(poi.GetClosingTime(request.StartDate)) {
 		return ticket.Terms{}, ErrVenueClosed
 	}
 	return ticket.Terms{
