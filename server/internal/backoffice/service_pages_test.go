@@ -44,6 +44,14 @@ func TestNoticeThatEndsBeforeItStartsNamesLastDay(t *testing.T) {
 	client.postForm(t, "/admin/notices/new", values).assertContains(t, `<a href="#field-endDate">Last day</a>`)
 }
 
+func TestNoticeThatEndsInYear9999IsRefusedWithValidYears(t *testing.T) {
+	t.Parallel()
+	client := signInAdmin(t, apitest.NewServer(t))
+	values := form.Values{"title.ja": "当面の間運休", "startDate": "2027-05-14", "endDate": "9999-12-31"}
+
+	client.postForm(t, "/admin/notices/new", values).assertContains(t, "Enter a date in the years 2000 to 2099.")
+}
+
 func TestSellerFormSavesDetailsLegalTextsAndCredits(t *testing.T) {
 	t.Parallel()
 	client := signInAdmin(t, apitest.NewServer(t))

@@ -10,9 +10,14 @@ import (
 
 	"golang.org/x/text/unicode/norm"
 
+	"kinme.app/server/internal/backoffice/i18n"
 	"kinme.app/server/internal/clock"
 	"kinme.app/server/internal/locale"
 )
+
+// The years that a date may have. The end of 9999-12-31, a common way to write "no end", would
+// overflow the API's timestamps.
+const minYear, maxYear = 2000, 2099
 
 var (
 	// Shift_JIS stores the yen sign as a backslash. "3.700" does not match, because it is ambiguous.
@@ -70,11 +75,17 @@ func parseDate(text string) (clock.Date, error) {
 		return clock.Date{}, nil
 	}
 	for _, layout := range dateLayouts {
-		if parsed, err := time.Parse(layout, text); err == nil && parsed.Year() >= 2000 {
-			return clock.NewDate(parsed.Date()), nil
+		parsed, err := time.Parse(layout, text)
+		if err != nil {
+			continue
 		}
+		if parsed.Year() < minYear || parsed.Year() > maxYear {
+			message := i18n.GetText("form.yearOutOfRange", strconv.Itoa(minYear), strconv.Itoa(maxYear))
+			return clock.Date{}, &messageError{message: message}
+		}
+		return clock.NewDate(parsed.Date()), nil
 	}
-	return clock.Date{}, fmt.Errorf("text must be a date from 2000 on, such as 2027-05-01, got %.40q", text)
+	return clock.Date{}, fmt.Errorf("text must be a date such as 2027-05-01, got %.40q", text)
 }
 
 func parseTimeOfDay(text string) (clock.TimeOfDay, error) {
