@@ -33,6 +33,8 @@ type Provider struct {
 	current atomic.Pointer[snapshot]
 	// updateMutex serialises the replacements of current.
 	updateMutex sync.Mutex
+	// unknownFeedIDs holds the ids in realtime.json that named no feed at the last reload.
+	unknownFeedIDs []string
 }
 
 var _ routing.Provider = (*Provider)(nil)

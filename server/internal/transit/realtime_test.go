@@ -46,6 +46,17 @@ func TestCancelledDepartureIsListedAndPreviousOneIsLast(t *testing.T) {
 	assertFirstDepartures(t, actual, "07:30 R last", "17:30 R cancelled", "05-15 07:30 R")
 }
 
+func TestDeletedDepartureIsNotListed(t *testing.T) {
+	const deleted gtfsrt.TripDescriptor_ScheduleRelationship = 7
+	deletion := newTripUpdate("T2")
+	deletion.TripUpdate.Trip.ScheduleRelationship = deleted.Enum()
+	provider, _ := newLiveProvider(t, twoBusesText, deletion)
+
+	actual := listDepartures(t, provider, "test:A", "07:00")
+
+	assertFirstDepartures(t, actual, "07:30 R last", "05-15 07:30 R")
+}
+
 const threeStopsText = "R: A 10:00, B 10:02, C 10:04"
 
 func TestDepartureFromSkippedStopIsCancelled(t *testing.T) {

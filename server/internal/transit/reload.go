@@ -8,7 +8,6 @@ import (
 	"kinme.app/server/internal/routing"
 	"kinme.app/server/internal/transit/fare"
 	"kinme.app/server/internal/transit/gtfs"
-	"kinme.app/server/internal/transit/realtime"
 	"kinme.app/server/internal/transit/timetable"
 )
 
@@ -23,20 +22,7 @@ type feedState struct {
 
 // reloadFeeds must not be called concurrently with itself.
 func (p *Provider) reloadFeeds(ctx context.Context) error {
-	return errors.Join(p.reloadRealtimeURLs(), p.reloadTimetable(ctx))
-}
-
-// reloadRealtimeURLs keeps the previous sources if realtime.json is invalid.
-func (p *Provider) reloadRealtimeURLs() error {
-	urlsByFeedID, err := realtime.ReadConfig(p.options.Directory)
-	if err != nil {
-		return err
-	}
-	for feedID, urls := range p.options.ExtraRealtimeURLs {
-		urlsByFeedID[feedID] = append(urlsByFeedID[feedID], urls...)
-	}
-	p.poller.SetURLs(urlsByFeedID)
-	return nil
+	return errors.Join(p.reloadTimetable(ctx), p.reloadRealtimeURLs(ctx))
 }
 
 // reloadTimetable loads the feeds that changed on disk and swaps the new timetable in. A feed that

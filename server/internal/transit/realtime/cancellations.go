@@ -23,6 +23,7 @@ type runKey struct {
 type cancellation struct {
 	announcedAt time.Time
 	expiresAt   time.Time
+	isDeleted   bool
 }
 
 func createRunKey(schedule *timetable.Timetable, run timetable.Run) runKey {
@@ -33,11 +34,12 @@ func createRunKey(schedule *timetable.Timetable, run timetable.Run) runKey {
 	return key
 }
 
-func (c cancellationSet) addRun(schedule *timetable.Timetable, run timetable.Run, announcedAt time.Time) {
+func (c cancellationSet) addRun(schedule *timetable.Timetable, run timetable.Run, announcedAt time.Time, isDeleted bool) {
 	_, endTime := getTimeRange(schedule, run.Trip)
 	c[createRunKey(schedule, run)] = cancellation{
 		announcedAt: announcedAt,
 		expiresAt:   max(endTime, timetable.Day).On(run.ServiceDate),
+		isDeleted:   isDeleted,
 	}
 }
 
@@ -55,15 +57,15 @@ func (c cancellationSet) removeExpired(now time.Time) bool {
 	return len(c) < count
 }
 
-func (c cancellationSet) listRuns(schedule *timetable.Timetable) []timetable.Run {
-	var runs []timetable.Run
-	for key := range c {
+// applyTo replaces the update of each cancelled run that schedule has.
+func (c cancellationSet) applyTo(updates map[timetable.Run]timetable.RunUpdate, schedule *timetable.Timetable) {
+	for key, entry := range c {
 		trips := schedule.FindTrips(key.tripID)
 		for _, trip := range trips {
 			if startTime, _ := getTimeRange(schedule, trip); len(trips) == 1 || startTime == key.startTime {
-				runs = append(runs, timetable.Run{Trip: trip, ServiceDate: key.serviceDate})
+				run := timetable.Run{Trip: trip, ServiceDate: key.serviceDate}
+				updates[run] = timetable.RunUpdate{Cancelled: true, Hidden: entry.isDeleted}
 			}
 		}
 	}
-	return runs
 }

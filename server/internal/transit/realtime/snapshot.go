@@ -69,9 +69,7 @@ func buildSnapshot(
 		}
 	}
 	cancellations.removeExpired(now)
-	for _, run := range cancellations.listRuns(schedule) {
-		builder.updates[run] = timetable.RunUpdate{Cancelled: true}
-	}
+	cancellations.applyTo(builder.updates, schedule)
 	overlay := timetable.NewOverlay(schedule, builder.updates)
 	return &Snapshot{Overlay: overlay, schedule: schedule, states: states, alerts: builder.alerts}
 }
@@ -80,10 +78,10 @@ func buildSnapshot(
 func (b *snapshotBuilder) addTripUpdate(state sourceState, update *gtfsrt.TripUpdate) {
 	runs := b.listCandidateRuns(state.feedID, update.GetTrip(), estimateScheduledTime(update, state.message.timestamp))
 	run, found := b.selectScheduledRun(runs)
-	switch update.GetTrip().GetScheduleRelationship() {
+	switch relationship := update.GetTrip().GetScheduleRelationship(); relationship {
 	case gtfsrt.TripDescriptor_CANCELED, tripDeleted:
 		if found {
-			b.cancellations.addRun(b.schedule, run, state.message.timestamp)
+			b.cancellations.addRun(b.schedule, run, state.message.timestamp, relationship == tripDeleted)
 		}
 	case gtfsrt.TripDescriptor_SCHEDULED, gtfsrt.TripDescriptor_UNSCHEDULED:
 		if found {

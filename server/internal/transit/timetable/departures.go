@@ -83,8 +83,9 @@ func (c *departureCollector) addServiceDate(serviceDate clock.Date, dayStart Sec
 			continue
 		}
 		run, position := Run{Trip: scheduled.trip, ServiceDate: serviceDate}, int(scheduled.position)
-		expectedTime := dayStart + scheduled.time + c.overlay.GetUpdate(run).GetStop(position).DepartureDelay
-		if expectedTime >= c.startTime {
+		update := c.overlay.GetUpdate(run)
+		expectedTime := dayStart + scheduled.time + update.GetStop(position).DepartureDelay
+		if expectedTime >= c.startTime && !update.Hidden {
 			c.insert(Departure{Run: run, Position: position, expectedTime: expectedTime, index: index})
 		}
 	}

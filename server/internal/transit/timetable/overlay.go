@@ -27,6 +27,8 @@ type StopUpdate struct {
 // RunUpdate is the real-time data of one run. The zero value is a run without any.
 type RunUpdate struct {
 	Cancelled bool
+	// Hidden marks a cancelled run that is not to be listed among departures.
+	Hidden bool
 	// Stops is empty, or has one element for each of the trip's stops.
 	Stops []StopUpdate
 }
