@@ -22,17 +22,13 @@ func checkFeed(output io.Writer, path string, today clock.Date) error {
 		}
 		return err
 	}
-	stopTimeCount := 0
-	for _, trip := range feed.Trips {
-		stopTimeCount += len(trip.StopTimes)
-	}
 	printFeedValue(output, "Attribution", fmt.Sprintf("%q", feed.GetAttribution().En))
 	printFeedValue(output, "Calendar", formatCalendarRange(feed, today))
 	printFeedValue(output, "Agencies", len(feed.Agencies))
 	printFeedValue(output, "Stops", len(feed.Stops))
 	printFeedValue(output, "Routes", len(feed.Routes))
 	printFeedValue(output, "Trips", len(feed.Trips))
-	printFeedValue(output, "Stop times", stopTimeCount)
+	printFeedValue(output, "Stop times", feed.CountStopTimes())
 	printFeedValue(output, "Shapes", len(feed.Shapes))
 	printFeedValue(output, "Transfers", len(feed.Transfers))
 	printFeedValue(output, "Fares", len(feed.Fares))

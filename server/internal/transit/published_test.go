@@ -69,30 +69,39 @@ func newFareLookup(t *testing.T) func(leg routing.Leg) *int {
 	}
 }
 
+// listRandomLegs returns the legs of the itineraries between two random stops.
+func listRandomLegs(t *testing.T, provider routing.Provider, random *rand.Rand) []routing.Leg {
+	t.Helper()
+	result, err := provider.FindItineraries(t.Context(), routing.ItineraryQuery{
+		From: routing.Location{PlaceID: texttimetable.Pick(random, provider.ListStops()...).ID},
+		To:   routing.Location{PlaceID: texttimetable.Pick(random, provider.ListStops()...).ID},
+		Time: fakeclock.ParseTime(t, "2026-05-12T09:00:00+09:00"),
+	})
+	assert.NoError(t, err)
+	var legs []routing.Leg
+	for _, itinerary := range result.Itineraries {
+		legs = append(legs, itinerary.Legs...)
+	}
+	return legs
+}
+
 func TestFaresOfRandomHirodenLegsEqualDirectLookup(t *testing.T) {
 	const legCount = 200
 	provider, lookUpFare := loadProvider(t, linkPublishedFeeds(t, "hiroden")), newFareLookup(t)
 	random := rand.New(rand.NewPCG(1, 0))
 
-	pricedCount := 0
-	for range 2 * legCount {
-		result, err := provider.FindItineraries(t.Context(), routing.ItineraryQuery{
-			From: routing.Location{PlaceID: texttimetable.Pick(random, provider.ListStops()...).ID},
-			To:   routing.Location{PlaceID: texttimetable.Pick(random, provider.ListStops()...).ID},
-			Time: fakeclock.ParseTime(t, "2026-05-12T09:00:00+09:00"),
-		})
-		assert.NoError(t, err)
-		if len(result.Itineraries) == 0 {
-			continue
+	// Only distinct pairs of stops count, since the itineraries of one query repeat them.
+	pricedStopPairs := map[[2]string]bool{}
+	for range legCount {
+		for _, leg := range listRandomLegs(t, provider, random) {
+			assert.Equal(t, leg.FareJPY, lookUpFare(leg))
+			if leg.FareJPY != nil {
+				pricedStopPairs[[2]string{leg.From.StopID, leg.To.StopID}] = true
+			}
 		}
-		leg := texttimetable.Pick(random, result.Itineraries[0].Legs...)
-		assert.Equal(t, leg.FareJPY, lookUpFare(leg))
-		if leg.FareJPY != nil {
-			pricedCount++
-		}
-		if pricedCount == legCount {
+		if len(pricedStopPairs) >= legCount {
 			return
 		}
 	}
-	t.Errorf("compared %d legs with a fare, expected %d", pricedCount, legCount)
+	t.Errorf("compared %d distinct legs with a fare, expected %d", len(pricedStopPairs), legCount)
 }

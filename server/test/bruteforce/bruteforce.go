@@ -34,6 +34,9 @@ type search struct {
 	Query
 	startTime, endTime int64
 	runs               []*run
+	// untriedStopCounts holds, for each of runs, how many stops precede its first boarding so far.
+	// Without coverages, boarding again at that stop or later cannot reach anything new.
+	untriedStopCounts []int
 	// arrivals holds the alightings of the previous round by stop, and is nil in the first round.
 	arrivals, nextArrivals [][]arrival
 	// nearbyArrivalTimes holds the earliest of arrivals at each stop's neighbours.
@@ -48,9 +51,12 @@ func (n *Network) FindArrivalTimes(query Query, startTime, endTime int64, maxRid
 	if n.components.isConnected(query) {
 		state.runs = n.listRuns(startTime, endTime, query.OnlyDate)
 	}
-	arrivalTimes := []int64{Unreachable}
+	for _, run := range state.runs {
+		state.untriedStopCounts = append(state.untriedStopCounts, len(run.stops))
+	}
+	arrivalTimes, hasBoarded := []int64{Unreachable}, true
 	for range maxRideCount {
-		state.rideAllRuns()
+		hasBoarded = hasBoarded && state.rideAllRuns()
 		earliest := arrivalTimes[len(arrivalTimes)-1]
 		for stop, egressSec := range query.EgressSec {
 			for _, alighting := range state.arrivals[stop] {
@@ -64,13 +70,15 @@ func (n *Network) FindArrivalTimes(query Query, startTime, endTime int64, maxRid
 	return arrivalTimes
 }
 
-func (s *search) rideAllRuns() {
+func (s *search) rideAllRuns() (hasBoarded bool) {
 	s.nextArrivals = make([][]arrival, len(s.feed.Stops))
-	for _, run := range s.runs {
-		for position := range run.stops {
+	for index, run := range s.runs {
+		for position := range s.untriedStopCounts[index] {
 			if stop := &run.stops[position]; s.canReach(run, stop) && stop.canBoard {
 				s.ride(run, position)
+				hasBoarded = true
 				if len(s.Coverages) == 0 {
+					s.untriedStopCounts[index] = position
 					break
 				}
 			}
@@ -86,6 +94,7 @@ func (s *search) rideAllRuns() {
 			s.nearbyArrivalTimes[neighbor] = min(s.nearbyArrivalTimes[neighbor], earliest)
 		}
 	}
+	return hasBoarded
 }
 
 func (s *search) canReach(tripRun *run, stop *runStop) bool {

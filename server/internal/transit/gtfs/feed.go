@@ -56,6 +56,15 @@ type Feed struct {
 	ProblemCount int
 }
 
+// CountStopTimes returns the number of rows of stop_times.txt that loaded.
+func (f *Feed) CountStopTimes() int {
+	count := 0
+	for _, trip := range f.Trips {
+		count += len(trip.StopTimes)
+	}
+	return count
+}
+
 // Agency is a row of agency.txt.
 type Agency struct {
 	ID   string

@@ -10,30 +10,6 @@ import (
 	"kinme.app/server/test/testfeeds"
 )
 
-func TestPublishedFeedsLoadEveryStopTime(t *testing.T) {
-	for name, expectedCount := range map[string]int{
-		"hiroden":             259_373,
-		"hirobus":             83_621,
-		"toei-bus":            1_030_722,
-		"toei-train":          122_798,
-		"shizuoka-yui":        606,
-		"shizuoka-ryougouchi": 1_941,
-		"mizuho":              2_656,
-		"sabae":               2_308,
-	} {
-		t.Run(name, func(t *testing.T) {
-			feed, err := gtfs.Load(testfeeds.GetPublishedPath(t, name+".zip"))
-
-			assert.NoError(t, err)
-			actualCount := 0
-			for _, trip := range feed.Trips {
-				actualCount += len(trip.StopTimes)
-			}
-			assert.Equal(t, actualCount, expectedCount)
-		})
-	}
-}
-
 func TestPublishedFeedWithOldTranslationLayoutHasEnglishNames(t *testing.T) {
 	feed, err := gtfs.Load(testfeeds.GetPublishedPath(t, "hirobus.zip"))
 

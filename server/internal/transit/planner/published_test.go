@@ -17,33 +17,55 @@ import (
 
 const queryCountPerFeed = 125
 
-// Each feed is queried in the week from its date.
-var queryDateByFeed = map[string]string{
-	"toei-bus": "2026-11-20", "toei-train": "2026-05-01", "hiroden": "2026-05-01", "hirobus": "2026-07-17",
-	"shizuoka-ryougouchi": "2026-05-01", "shizuoka-yui": "2026-05-01", "mizuho": "2024-05-01", "sabae": "2023-05-01",
+// publishedFeed is queried in the week from firstDate.
+type publishedFeed struct {
+	firstDate string
+	// stopTimeCount is the number of rows in stop_times.txt.
+	stopTimeCount int
+}
+
+var publishedFeeds = map[string]publishedFeed{
+	"toei-bus":            {firstDate: "2026-11-20", stopTimeCount: 1_030_722},
+	"toei-train":          {firstDate: "2026-05-01", stopTimeCount: 122_798},
+	"hiroden":             {firstDate: "2026-05-01", stopTimeCount: 259_373},
+	"hirobus":             {firstDate: "2026-07-17", stopTimeCount: 83_621},
+	"shizuoka-ryougouchi": {firstDate: "2026-05-01", stopTimeCount: 1_941},
+	"shizuoka-yui":        {firstDate: "2026-05-01", stopTimeCount: 606},
+	"mizuho":              {firstDate: "2024-05-01", stopTimeCount: 2_656},
+	"sabae":               {firstDate: "2023-05-01", stopTimeCount: 2_308},
 }
 
 func TestThousandQueriesOnPublishedFeedsAgreeWithBruteForce(t *testing.T) {
 	t.Parallel()
-	for name, date := range queryDateByFeed {
+	for name, published := range publishedFeeds {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
-			checkRandomQueries(t, testfeeds.GetPublishedPath(t, name+".zip"), date)
+			checkRandomQueries(t, loadCompleteFeed(t, name, published.stopTimeCount), published.firstDate)
 		})
 	}
 }
 
 func TestQueriesOnBundledFeedAgreeWithBruteForce(t *testing.T) {
 	t.Parallel()
-	checkRandomQueries(t, filepath.Join(testfeeds.GetBundledDirectory(), "izu"), "2027-05-01")
+	feed, err := gtfs.Load(filepath.Join(testfeeds.GetBundledDirectory(), "izu"))
+	assert.NoError(t, err)
+
+	checkRandomQueries(t, feed, "2027-05-01")
+}
+
+// loadCompleteFeed fails the test if a stop time is lost, which both searches would miss alike.
+func loadCompleteFeed(t *testing.T, name string, expectedStopTimeCount int) *gtfs.Feed {
+	t.Helper()
+	feed, err := gtfs.Load(testfeeds.GetPublishedPath(t, name+".zip"))
+	assert.NoError(t, err)
+	assert.Equal(t, feed.CountStopTimes(), expectedStopTimeCount)
+	return feed
 }
 
 // checkRandomQueries is checkQuery with the optimality of only one itinerary a query, for speed.
-func checkRandomQueries(t *testing.T, path, date string) {
+func checkRandomQueries(t *testing.T, feed *gtfs.Feed, date string) {
 	t.Helper()
 	firstDate, err := clock.ParseDate(date)
-	assert.NoError(t, err)
-	feed, err := gtfs.Load(path)
 	assert.NoError(t, err)
 	reference := newReference(feed)
 	stops := slices.DeleteFunc(slices.Clone(reference.timetable.Stops), func(stop timetable.Stop) bool {
