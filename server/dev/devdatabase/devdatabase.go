@@ -42,23 +42,41 @@ func (d Database) Name() string { return strings.TrimPrefix(d.address.Path, "/")
 // URL returns the database's connection string.
 func (d Database) URL() string { return d.address.String() }
 
-// Create creates the database unless it exists.
-func (d Database) Create(ctx context.Context) error {
-	return d.withMaintenanceConnection(ctx, func(connection *pgx.Conn) error {
-		var exists bool
+// Exists reports whether the server has the database.
+func (d Database) Exists(ctx context.Context) (exists bool, err error) {
+	err = d.withMaintenanceConnection(ctx, func(connection *pgx.Conn) error {
 		const query = "SELECT EXISTS (SELECT FROM pg_database WHERE datname = $1)"
-		if err := connection.QueryRow(ctx, query, d.Name()).Scan(&exists); err != nil || exists {
-			return err
-		}
-		_, err := connection.Exec(ctx, "CREATE DATABASE "+d.quoteName()+" TEMPLATE template0 ENCODING 'UTF8'")
-		return err
+		return connection.QueryRow(ctx, query, d.Name()).Scan(&exists)
 	})
+	return exists, err
+}
+
+// Create creates an empty database unless it exists.
+func (d Database) Create(ctx context.Context) error {
+	if exists, err := d.Exists(ctx); err != nil || exists {
+		return err
+	}
+	return d.CreateFromTemplate(ctx, d.WithName("template0"))
+}
+
+// CreateFromTemplate creates the database as a copy of template, which must have no connections.
+func (d Database) CreateFromTemplate(ctx context.Context, template Database) error {
+	return d.executeStatement(ctx, "CREATE DATABASE "+d.quoteName()+" TEMPLATE "+template.quoteName()+" ENCODING 'UTF8'")
+}
+
+// Rename gives the database the name of target.
+func (d Database) Rename(ctx context.Context, target Database) error {
+	return d.executeStatement(ctx, "ALTER DATABASE "+d.quoteName()+" RENAME TO "+target.quoteName())
 }
 
 // Drop drops the database if it exists.
 func (d Database) Drop(ctx context.Context) error {
+	return d.executeStatement(ctx, "DROP DATABASE IF EXISTS "+d.quoteName())
+}
+
+func (d Database) executeStatement(ctx context.Context, statement string) error {
 	return d.withMaintenanceConnection(ctx, func(connection *pgx.Conn) error {
-		_, err := connection.Exec(ctx, "DROP DATABASE IF EXISTS "+d.quoteName())
+		_, err := connection.Exec(ctx, statement)
 		return err
 	})
 }

@@ -11,19 +11,21 @@ import (
 
 	"kinme.app/server/dev/devdatabase"
 	"kinme.app/server/internal/postgres"
+	"kinme.app/server/test/assert"
 )
 
-// New creates and migrates a database, and drops it when the test ends.
+// New creates a migrated database, and drops it when the test ends.
 func New(tb testing.TB) *pgxpool.Pool {
 	tb.Helper()
-	pool, err := postgres.Connect(tb.Context(), CreateEmpty(tb))
-	if err != nil {
-		tb.Fatal(err)
-	}
+	template, err := getTemplate()
+	assert.NoError(tb, err)
+	database := template.WithName(generateName())
+	assert.NoError(tb, database.CreateFromTemplate(tb.Context(), template))
+	dropOnCleanup(tb, database)
+
+	pool, err := postgres.Connect(tb.Context(), database.URL())
+	assert.NoError(tb, err)
 	tb.Cleanup(pool.Close)
-	if err := postgres.Migrate(pool); err != nil {
-		tb.Fatal(err)
-	}
 	return pool
 }
 
@@ -31,18 +33,23 @@ func New(tb testing.TB) *pgxpool.Pool {
 func CreateEmpty(tb testing.TB) string {
 	tb.Helper()
 	devDatabase, err := devdatabase.FromEnvironment()
-	if err != nil {
-		tb.Fatal(err)
-	}
-	database := devDatabase.WithName("kinme_test_" + strings.ToLower(rand.Text()))
-	if err := database.Create(tb.Context()); err != nil {
-		tb.Fatal(err)
-	}
+	assert.NoError(tb, err)
+	database := devDatabase.WithName(generateName())
+	assert.NoError(tb, database.Create(tb.Context()))
+	dropOnCleanup(tb, database)
+	return database.URL()
+}
+
+func generateName() string {
+	return "kinme_test_" + strings.ToLower(rand.Text())
+}
+
+func dropOnCleanup(tb testing.TB, database devdatabase.Database) {
+	tb.Helper()
 	tb.Cleanup(func() {
 		// tb.Context is already cancelled when cleanups run.
 		if err := database.Drop(context.WithoutCancel(tb.Context())); err != nil {
 			tb.Errorf("drop database %s: %v", database.Name(), err)
 		}
 	})
-	return database.URL()
 }
