@@ -1,3 +1,12 @@
+-- In any other encoding, char_length miscounts Japanese text and normalize fails.
+DO $$
+BEGIN
+    IF getdatabaseencoding() <> 'UTF8' THEN
+        RAISE 'database encoding must be UTF8, got %; recreate it with --encoding UTF8', getdatabaseencoding();
+    END IF;
+END
+$$;
+
 CREATE TABLE users (
     id              uuid PRIMARY KEY,
     email           text        NOT NULL UNIQUE,
