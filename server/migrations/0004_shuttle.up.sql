@@ -34,7 +34,7 @@ CREATE TABLE shuttle_bookings (
     cancel_reason    text NOT NULL DEFAULT '',
     cancel_note      text NOT NULL DEFAULT '',
     -- Set while the mail about an operator's cancellation is unsent.
-    mail_due_at      timestamptz,
+    next_attempt_at  timestamptz,
     created_at       timestamptz NOT NULL,
     UNIQUE (user_id, idempotency_key),
     CHECK (status NOT IN ('confirmed', 'completed')
@@ -43,4 +43,4 @@ CREATE TABLE shuttle_bookings (
 
 CREATE INDEX ON shuttle_bookings (user_id, created_at, id);
 CREATE INDEX ON shuttle_bookings (status, window_start);
-CREATE INDEX ON shuttle_bookings (mail_due_at) WHERE mail_due_at IS NOT NULL;
+CREATE INDEX ON shuttle_bookings (next_attempt_at) WHERE next_attempt_at IS NOT NULL;

@@ -12,6 +12,7 @@ import (
 )
 
 func TestEveryPOIHasBothLanguagesAndReading(t *testing.T) {
+	t.Parallel()
 	server := newSeededServer(t)
 
 	for _, poi := range listPOIs(t, server) {
@@ -30,6 +31,7 @@ func TestEveryPOIHasBothLanguagesAndReading(t *testing.T) {
 }
 
 func TestEveryPOIHasOneJPEGPhoto(t *testing.T) {
+	t.Parallel()
 	server := newSeededServer(t)
 
 	for _, poi := range listPOIs(t, server) {
@@ -44,6 +46,7 @@ func TestEveryPOIHasOneJPEGPhoto(t *testing.T) {
 }
 
 func TestDailyHoursOmitClosedWeekday(t *testing.T) {
+	t.Parallel()
 	server := newSeededServer(t)
 	thursday := clock.NewDate(2027, time.May, 13)
 
@@ -54,6 +57,7 @@ func TestDailyHoursOmitClosedWeekday(t *testing.T) {
 }
 
 func TestRopewayOffersDiscountCode(t *testing.T) {
+	t.Parallel()
 	server := newSeededServer(t)
 
 	discount, err := server.Catalogue.GetDiscount(t.Context(), findPOI(t, server, "Shimoda Ropeway").ID)
@@ -63,6 +67,7 @@ func TestRopewayOffersDiscountCode(t *testing.T) {
 }
 
 func TestExpiredOfferHasNoDiscountCode(t *testing.T) {
+	t.Parallel()
 	server := newSeededServer(t)
 
 	_, err := server.Catalogue.GetDiscount(t.Context(), findPOI(t, server, "Sano Art Museum").ID)

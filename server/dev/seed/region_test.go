@@ -11,6 +11,7 @@ import (
 )
 
 func TestBundledFeedLoadsWithoutProblem(t *testing.T) {
+	t.Parallel()
 	server := newRegionServer(t)
 
 	statuses := server.Routing.ListFeedStatuses()
@@ -23,6 +24,7 @@ func TestBundledFeedLoadsWithoutProblem(t *testing.T) {
 }
 
 func TestEveryPOIAllowsWeekdayDayTripFromAtami(t *testing.T) {
+	t.Parallel()
 	server := newRegionServer(t)
 	latestArrival := weekdayMorning.Add(5 * time.Hour)
 
@@ -41,6 +43,7 @@ func TestEveryPOIAllowsWeekdayDayTripFromAtami(t *testing.T) {
 }
 
 func TestItineraryToEveryStopHasFare(t *testing.T) {
+	t.Parallel()
 	server := newRegionServer(t)
 
 	for _, stop := range server.Routing.ListStops() {
@@ -56,6 +59,7 @@ func TestItineraryToEveryStopHasFare(t *testing.T) {
 }
 
 func TestThroughTrainToShimodaNeedsNoTransfer(t *testing.T) {
+	t.Parallel()
 	server := newRegionServer(t)
 
 	itinerary := findItinerariesFromAtami(t, server, findStop(t, server, "Izukyu-Shimoda").ID).Itineraries[0]
@@ -65,6 +69,7 @@ func TestThroughTrainToShimodaNeedsNoTransfer(t *testing.T) {
 }
 
 func TestWideAreaContainsEveryStop(t *testing.T) {
+	t.Parallel()
 	server := newRegionServer(t)
 
 	area, err := server.Catalogue.GetArea(t.Context(), catalogue.AreaWide)
@@ -78,6 +83,7 @@ func TestWideAreaContainsEveryStop(t *testing.T) {
 }
 
 func TestEastAreaContainsOnlyEastCoast(t *testing.T) {
+	t.Parallel()
 	server := newRegionServer(t)
 	expected := map[string]bool{
 		"Atami": true, "Jukkoku Pass": true, "Shaboten Park": true, "Animal Kingdom": true, "Inazusa": true,

@@ -9,6 +9,7 @@ import (
 )
 
 func TestApplyKeepsEditedPOI(t *testing.T) {
+	t.Parallel()
 	server := newSeededServer(t)
 	aquarium := findPOI(t, server, "Shimoda Aquarium")
 	aquarium.TicketPriceJPY = 999
@@ -22,6 +23,7 @@ func TestApplyKeepsEditedPOI(t *testing.T) {
 }
 
 func TestApplyDoesNotRestoreDeletedProduct(t *testing.T) {
+	t.Parallel()
 	server := newSeededServer(t)
 	products, err := server.Catalogue.ListProducts(t.Context())
 	assert.NoError(t, err)
@@ -35,6 +37,7 @@ func TestApplyDoesNotRestoreDeletedProduct(t *testing.T) {
 }
 
 func TestApplyResumesInterruptedRunWithoutDuplicates(t *testing.T) {
+	t.Parallel()
 	server := newSeededServer(t)
 	expected := listPOIs(t, server)
 	_, err := server.Pool.Exec(t.Context(), `UPDATE operator_settings SET seller = DEFAULT`)
@@ -49,6 +52,7 @@ func TestApplyResumesInterruptedRunWithoutDuplicates(t *testing.T) {
 }
 
 func TestApplyOffersSixPassProducts(t *testing.T) {
+	t.Parallel()
 	server := newSeededServer(t)
 
 	offered, err := server.Catalogue.GetCatalogue(t.Context())
@@ -65,6 +69,7 @@ func TestApplyOffersSixPassProducts(t *testing.T) {
 }
 
 func TestApplySavesStationsOfEveryOperator(t *testing.T) {
+	t.Parallel()
 	server := newSeededServer(t)
 
 	stations, err := server.Catalogue.ListStations(t.Context())

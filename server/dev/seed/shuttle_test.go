@@ -9,6 +9,7 @@ import (
 )
 
 func TestShuttleZoneContainsCentralShimoda(t *testing.T) {
+	t.Parallel()
 	server := newRegionServer(t)
 	positions := map[string]geo.Point{
 		"station":  findStop(t, server, "Izukyu-Shimoda").Position,
@@ -28,6 +29,7 @@ func TestShuttleZoneContainsCentralShimoda(t *testing.T) {
 }
 
 func TestApplySavesTwoSevenSeatVehicles(t *testing.T) {
+	t.Parallel()
 	server := newSeededServer(t)
 
 	vehicles, err := server.Shuttles.ListVehicles(t.Context())
@@ -43,6 +45,7 @@ func TestApplySavesTwoSevenSeatVehicles(t *testing.T) {
 }
 
 func TestApplyKeepsEditedShuttleSettings(t *testing.T) {
+	t.Parallel()
 	server := newSeededServer(t)
 	expected, err := server.Shuttles.GetSettings(t.Context())
 	assert.NoError(t, err)

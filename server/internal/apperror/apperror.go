@@ -43,13 +43,14 @@ const (
 
 // Errors that several packages return. A domain package declares its own with New.
 var (
-	ErrValidationFailed   = New(CodeValidationFailed, "a field is invalid")
-	ErrUnauthorized       = New(CodeUnauthorized, "the bearer token is missing, revoked or expired")
-	ErrNotFound           = New(CodeNotFound, "the resource does not exist")
-	ErrConflict           = New(CodeConflict, "the resource's current state forbids the change")
-	ErrRequestTooLarge    = New(CodeRequestTooLarge, "the request exceeds a size limit")
-	ErrRateLimited        = New(CodeRateLimited, "the request exceeds a rate limit")
-	ErrServiceUnavailable = New(CodeServiceUnavailable, "the service is temporarily unavailable")
+	ErrValidationFailed     = New(CodeValidationFailed, "a field is invalid")
+	ErrUnauthorized         = New(CodeUnauthorized, "the bearer token is missing, revoked or expired")
+	ErrNotFound             = New(CodeNotFound, "the resource does not exist")
+	ErrConflict             = New(CodeConflict, "the resource's current state forbids the change")
+	ErrRequestTooLarge      = New(CodeRequestTooLarge, "the request exceeds a size limit")
+	ErrRateLimited          = New(CodeRateLimited, "the request exceeds a rate limit")
+	ErrIdempotencyKeyReused = New(CodeIdempotencyKeyReused, "Idempotency-Key was used with another request body")
+	ErrServiceUnavailable   = New(CodeServiceUnavailable, "the service is temporarily unavailable")
 )
 
 // Error is a refusal with a code that the app translates.

@@ -2,7 +2,7 @@ package backoffice
 
 import (
 	"kinme.app/server/internal/admin"
-	"kinme.app/server/internal/backoffice/i18n"
+	"kinme.app/server/internal/locale"
 )
 
 func getFeedbackPath(isResolved bool) string {
@@ -35,7 +35,7 @@ func (s *server) newFeedbackHandler(action string, isResolved bool) handlerFunc 
 		if err != nil {
 			return err
 		}
-		name := i18n.FormatDateTime(message.CreatedAt)
+		name := locale.FormatDateTime(message.CreatedAt)
 		s.recordChange(c, admin.AuditEntry{Action: action, SubjectType: "feedback", SubjectName: name})
 		return c.redirect(getFeedbackPath(!isResolved), "success."+action)
 	}

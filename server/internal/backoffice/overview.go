@@ -5,8 +5,8 @@ import (
 	"slices"
 
 	"kinme.app/server/internal/backoffice/drawing"
-	"kinme.app/server/internal/backoffice/i18n"
 	"kinme.app/server/internal/catalogue"
+	"kinme.app/server/internal/locale"
 	"kinme.app/server/internal/salesreport"
 )
 
@@ -51,7 +51,7 @@ func (s *server) showOverview(c *requestContext) error {
 		view.PeriodNetJPY += total.GetNetJPY()
 		view.HasDocuments = view.HasDocuments || total.InvoiceCount+total.CreditNoteCount > 0
 	}
-	description := c.translate("overview.date", i18n.FormatDate(today).In(c.language))
+	description := c.translate("overview.date", locale.FormatDate(today).In(c.language))
 	return c.render(page{Section: "overview", Description: description, Content: view})
 }
 

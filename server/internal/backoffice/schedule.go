@@ -1,18 +1,15 @@
 package backoffice
 
 import (
-	"cmp"
 	"context"
 	"errors"
 	"net/http"
-	"time"
 
 	"github.com/google/uuid"
 
 	"kinme.app/server/internal/admin"
 	"kinme.app/server/internal/apperror"
 	"kinme.app/server/internal/backoffice/form"
-	"kinme.app/server/internal/backoffice/i18n"
 	"kinme.app/server/internal/clock"
 	"kinme.app/server/internal/locale"
 	"kinme.app/server/internal/shuttle"
@@ -90,7 +87,7 @@ func (s *server) finishBookingChange(c *requestContext, action string, booking s
 		return err
 	}
 	// The places and the note can name a visitor, so the entry has only the time and the vehicle.
-	pickupTime := i18n.FormatDateTime(getPickupTime(booking))
+	pickupTime := locale.FormatDateTime(booking.GetStartTime())
 	name := locale.Text{En: pickupTime.En + " · " + booking.VehicleLabel, Ja: pickupTime.Ja + " " + booking.VehicleLabel}
 	s.recordChange(c, admin.AuditEntry{Action: action, SubjectType: "booking", SubjectName: name})
 	return c.redirect(getSchedulePath(booking), "success."+action)
@@ -111,10 +108,6 @@ func renderCancellation(c *requestContext, status int, booking shuttle.Booking, 
 	})
 }
 
-func getPickupTime(booking shuttle.Booking) time.Time {
-	return *cmp.Or(booking.WindowStart, &booking.RequestedTime)
-}
-
 func getSchedulePath(booking shuttle.Booking) string {
-	return getSectionPath("schedule") + "?date=" + clock.DateOf(getPickupTime(booking)).String()
+	return getSectionPath("schedule") + "?date=" + clock.DateOf(booking.GetStartTime()).String()
 }

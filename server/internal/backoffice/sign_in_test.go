@@ -56,20 +56,20 @@ func TestCodeRequestLooksTheSameForAnyAddressEvenWhenMailFails(t *testing.T) {
 	guest.Inbox.Close()
 
 	adminPage := guest.postForm(t, "/admin/sign-in", form.Values{"email": adminEmail})
-	strangerPage := guest.postForm(t, "/admin/sign-in", form.Values{"email": "stranger@example.com"})
+	nonAdminPage := guest.postForm(t, "/admin/sign-in", form.Values{"email": "non-admin@example.com"})
 
-	assert.Equal(t, adminPage.Status, strangerPage.Status)
-	assert.Equal(t, strings.ReplaceAll(adminPage.getText(), adminEmail, "stranger@example.com"), strangerPage.getText())
+	assert.Equal(t, adminPage.Status, nonAdminPage.Status)
+	assert.Equal(t, strings.ReplaceAll(adminPage.getText(), adminEmail, "non-admin@example.com"), nonAdminPage.getText())
 }
 
-func TestStrangerIsMailedNoCode(t *testing.T) {
+func TestNonAdminIsMailedNoCode(t *testing.T) {
 	t.Parallel()
 	guest := newBrowser(t, apitest.NewServer(t))
 
-	guest.postForm(t, "/admin/sign-in", form.Values{"email": "stranger@example.com"})
+	guest.postForm(t, "/admin/sign-in", form.Values{"email": "non-admin@example.com"})
 	guest.requestAdminCode(t)
 
-	assert.Equal(t, guest.Inbox.ListMessages("stranger@example.com"), nil)
+	assert.Equal(t, guest.Inbox.ListMessages("non-admin@example.com"), nil)
 }
 
 func TestVisitorCodeDoesNotSignAdminIn(t *testing.T) {

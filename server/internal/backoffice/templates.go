@@ -13,7 +13,6 @@ import (
 	"kinme.app/server/internal/backoffice/i18n"
 	"kinme.app/server/internal/clock"
 	"kinme.app/server/internal/locale"
-	"kinme.app/server/internal/shuttle"
 )
 
 //go:embed templates
@@ -50,10 +49,10 @@ func newTemplateFuncs(language locale.Language) template.FuncMap {
 		"findMessage":     func(key string) string { return i18n.FindText(key).In(language) },
 		"localize":        func(text locale.Text) string { return text.In(language) },
 		"getOtherText":    func(text locale.Text) string { return getOtherText(text, language) },
-		"formatDate":      func(date clock.Date) string { return i18n.FormatDate(date).In(language) },
-		"formatShortDate": func(date clock.Date) string { return i18n.FormatShortDate(date).In(language) },
-		"formatMonth":     func(date clock.Date) string { return i18n.FormatMonth(date).In(language) },
-		"formatDateTime":  func(instant time.Time) string { return i18n.FormatDateTime(instant).In(language) },
+		"formatDate":      func(date clock.Date) string { return locale.FormatDate(date).In(language) },
+		"formatShortDate": func(date clock.Date) string { return locale.FormatShortDate(date).In(language) },
+		"formatMonth":     func(date clock.Date) string { return locale.FormatMonth(date).In(language) },
+		"formatDateTime":  func(instant time.Time) string { return locale.FormatDateTime(instant).In(language) },
 		"formatTime":      clock.TimeOfDayOf,
 		"formatNumber":    locale.FormatNumber,
 		"formatYen":       locale.FormatYen,
@@ -62,7 +61,6 @@ func newTemplateFuncs(language locale.Language) template.FuncMap {
 		"getSectionIcon":  getSectionIcon,
 		"getStaticURL":    getStaticURL,
 		"getMailURL":      func(email string) string { return "mailto:" + url.PathEscape(email) },
-		"getPointName":    func(point shuttle.Point) locale.Text { return locale.Text{En: point.Label, Ja: point.LabelJa} },
 		"newConfirmation": func(key, path string) confirmation { return confirmation{Key: key, Path: path} },
 	}
 }

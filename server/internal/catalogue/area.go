@@ -62,12 +62,3 @@ func (s *Service) SaveArea(ctx context.Context, area Area) error {
 		ON CONFLICT (id) DO UPDATE SET name = $2, description = $3, polygon = $4`,
 		area.ID, trimText(area.Name), trimText(area.Description), area.Polygon)
 }
-
-// DeleteArea returns apperror.ErrConflict while a product uses the area.
-func (s *Service) DeleteArea(ctx context.Context, id AreaID) error {
-	err := s.changeRow(ctx, `DELETE FROM areas WHERE id = $1`, id)
-	if postgres.ViolatesConstraint(err, productAreaConstraint) {
-		return apperror.ErrConflict.WithReason("area %s is used by a pass product", id)
-	}
-	return err
-}

@@ -13,16 +13,6 @@ import (
 // MaxBatchSize is the maximum number of items that SavePOIs and SaveStations accept.
 const MaxBatchSize = 5000
 
-// ItemError wraps the field error of one item in a batch.
-type ItemError struct {
-	Index int
-	Err   error
-}
-
-func (e *ItemError) Error() string { return fmt.Sprintf("item at index %d: %s", e.Index, e.Err) }
-
-func (e *ItemError) Unwrap() error { return e.Err }
-
 type validatable interface{ Validate() error }
 
 func saveOne[T validatable](ctx context.Context, pool *pgxpool.Pool, item T, queueItem func(*pgx.Batch, T)) error {
@@ -42,7 +32,7 @@ func saveAll[T validatable](ctx context.Context, pool *pgxpool.Pool, items []T, 
 	var batch pgx.Batch
 	for index, item := range items {
 		if err := item.Validate(); err != nil {
-			return &ItemError{Index: index, Err: err}
+			return fmt.Errorf("item at index %d: %w", index, err)
 		}
 		queueItem(&batch, item)
 	}

@@ -31,18 +31,10 @@ type Notice struct {
 const noticeColumns = `id, title, description, url, start_date, end_date, created_at`
 
 // ListNotices returns one page of all notices, newest first.
-func (s *Service) ListNotices(ctx context.Context, cursorText string) (pagination.Page[Notice], error) {
-	cursor, err := pagination.ParseCursor(cursorText)
-	if err != nil {
-		return pagination.Page[Notice]{}, err
-	}
-	notices, err := postgres.QueryRows[Notice](ctx, s.pool, `
+func (s *Service) ListNotices(ctx context.Context, cursor string) (pagination.Page[Notice], error) {
+	return pagination.QueryPage(ctx, s.pool, cursor, Notice.getCursor, `
 		SELECT `+noticeColumns+` FROM notices
-		WHERE (created_at, id) < ($1, $2) ORDER BY created_at DESC, id DESC LIMIT $3`,
-		cursor.Time, cursor.ID, pagination.QueryLimit)
-	return pagination.NewPage(notices, func(notice Notice) pagination.Cursor {
-		return pagination.Cursor{Time: notice.CreatedAt, ID: notice.ID}
-	}), err
+		WHERE (created_at, id) < ($1, $2) ORDER BY created_at DESC, id DESC LIMIT $3`)
 }
 
 // ListUnexpiredNotices returns the current and future notices, earliest first.
@@ -92,4 +84,8 @@ func (n Notice) validate() error {
 	default:
 		return nil
 	}
+}
+
+func (n Notice) getCursor() pagination.Cursor {
+	return pagination.Cursor{Time: n.CreatedAt, ID: n.ID}
 }

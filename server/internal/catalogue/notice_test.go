@@ -23,6 +23,7 @@ func (f catalogueFixture) saveNotice(t *testing.T) catalogue.Notice {
 }
 
 func TestSaveNoticeNamesInvalidField(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	for expectedField, change := range map[string]func(*catalogue.Notice){
 		"title":     func(n *catalogue.Notice) { n.Title = locale.Text{} },
@@ -40,6 +41,7 @@ func TestSaveNoticeNamesInvalidField(t *testing.T) {
 }
 
 func TestNoticesAreListedNewestFirst(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	first := fixture.saveNotice(t)
 	fixture.clock.Advance(time.Second)
@@ -52,6 +54,7 @@ func TestNoticesAreListedNewestFirst(t *testing.T) {
 }
 
 func TestDeletedNoticeIsNotFound(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	notice := fixture.saveNotice(t)
 

@@ -11,6 +11,7 @@ import (
 )
 
 func TestRegistrationNumberIsNormalized(t *testing.T) {
+	t.Parallel()
 	fixture, operator := newFixture(t), testcatalogue.NewOperator()
 	operator.Seller.RegistrationNumber = "ｔ１－２３４５－６７８９　０１２３"
 
@@ -22,6 +23,7 @@ func TestRegistrationNumberIsNormalized(t *testing.T) {
 }
 
 func TestSaveOperatorNamesInvalidField(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	for expectedField, change := range map[string]func(*catalogue.Operator){
 		"seller.name":               func(o *catalogue.Operator) { o.Seller.Name = locale.Text{} },

@@ -27,7 +27,7 @@ func (s *Service) AddPhoto(ctx context.Context, poiID uuid.UUID, source io.Reade
 		if _, err := tx.Exec(ctx, `SELECT FROM pois WHERE id = $1 FOR NO KEY UPDATE`, poiID); err != nil {
 			return err
 		}
-		poi, err := ReadPOI(ctx, tx, poiID)
+		poi, err := readPOI(ctx, tx, poiID)
 		if err != nil {
 			return err
 		}

@@ -34,6 +34,7 @@ func (f catalogueFixture) savePOIWithPhotos(t *testing.T, photoCount int) catalo
 }
 
 func TestRemainingPhotosKeepUploadOrder(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	poi := fixture.savePOIWithPhotos(t, 5)
 
@@ -45,6 +46,7 @@ func TestRemainingPhotosKeepUploadOrder(t *testing.T) {
 }
 
 func TestPhotoCountIsLimited(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	poi := fixture.savePOIWithPhotos(t, catalogue.MaxPhotoCount)
 
@@ -54,12 +56,14 @@ func TestPhotoCountIsLimited(t *testing.T) {
 }
 
 func TestPhotoOfUnknownPOIIsNotFound(t *testing.T) {
+	t.Parallel()
 	_, err := newFixture(t).service.AddPhoto(t.Context(), uuid.New(), newUpload(t))
 
 	assert.ErrorIs(t, err, apperror.ErrNotFound)
 }
 
 func TestDeletePOIDeletesItsPhotos(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	poi := fixture.savePOIWithPhotos(t, 1)
 

@@ -26,11 +26,11 @@ func (s *Service) ListPOIs(ctx context.Context) ([]POI, error) {
 
 // GetPOI returns a point of interest for the operator, with its discount code.
 func (s *Service) GetPOI(ctx context.Context, id uuid.UUID) (POI, error) {
-	return ReadPOI(ctx, s.pool, id)
+	return readPOI(ctx, s.pool, id)
 }
 
-// ReadPOI is Service.GetPOI inside the caller's transaction.
-func ReadPOI(ctx context.Context, querier postgres.Querier, id uuid.UUID) (POI, error) {
+// readPOI is Service.GetPOI inside the caller's transaction.
+func readPOI(ctx context.Context, querier postgres.Querier, id uuid.UUID) (POI, error) {
 	return postgres.QueryOne[POI](ctx, querier, selectPOIs+` WHERE id = $1`, id)
 }
 
@@ -71,7 +71,7 @@ func (s *Service) SavePOI(ctx context.Context, poi POI) (POI, error) {
 	return s.GetPOI(ctx, poi.ID)
 }
 
-// SavePOIs saves all of pois or none. The first invalid one gives an *ItemError.
+// SavePOIs saves all of pois or none.
 func (s *Service) SavePOIs(ctx context.Context, pois []POI) error {
 	return saveAll(ctx, s.pool, pois, queuePOI)
 }

@@ -66,11 +66,11 @@ func (s *Service) ListProducts(ctx context.Context) ([]Product, error) {
 
 // GetProduct returns a product, active or not.
 func (s *Service) GetProduct(ctx context.Context, id uuid.UUID) (Product, error) {
-	return ReadProduct(ctx, s.pool, id)
+	return readProduct(ctx, s.pool, id)
 }
 
-// ReadProduct is Service.GetProduct inside the caller's transaction.
-func ReadProduct(ctx context.Context, querier postgres.Querier, id uuid.UUID) (Product, error) {
+// readProduct is Service.GetProduct inside the caller's transaction.
+func readProduct(ctx context.Context, querier postgres.Querier, id uuid.UUID) (Product, error) {
 	return postgres.QueryOne[Product](ctx, querier, selectProducts+` WHERE id = $1`, id)
 }
 

@@ -22,7 +22,7 @@ func MarkProductSold(ctx context.Context, tx postgres.Querier, id uuid.UUID) (Pr
 	if err := markRowSold(ctx, tx, "pass_products", id); err != nil {
 		return Product{}, err
 	}
-	product, err := ReadProduct(ctx, tx, id)
+	product, err := readProduct(ctx, tx, id)
 	product.Name = product.Name.WithFallback()
 	return product, err
 }
@@ -32,7 +32,7 @@ func MarkPOISold(ctx context.Context, tx postgres.Querier, id uuid.UUID) (POI, e
 	if err := markRowSold(ctx, tx, "pois", id); err != nil {
 		return POI{}, err
 	}
-	poi, err := ReadPOI(ctx, tx, id)
+	poi, err := readPOI(ctx, tx, id)
 	poi.Name = poi.Name.WithFallback()
 	return poi, err
 }

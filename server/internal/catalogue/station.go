@@ -57,7 +57,7 @@ func (s *Service) SaveStation(ctx context.Context, station Station) (Station, er
 	return s.GetStation(ctx, station.ID)
 }
 
-// SaveStations saves all of stations or none. The first invalid one gives an *ItemError.
+// SaveStations saves all of stations or none.
 func (s *Service) SaveStations(ctx context.Context, stations []Station) error {
 	return saveAll(ctx, s.pool, stations, queueStation)
 }

@@ -24,6 +24,7 @@ func TestStationLinkMustBeHTTPS(t *testing.T) {
 }
 
 func TestStationLinkIsNormalized(t *testing.T) {
+	t.Parallel()
 	station := testcatalogue.NewStation()
 	station.WebsiteURL = " HTTPS://bike.example/Ports/1 "
 
@@ -34,6 +35,7 @@ func TestStationLinkIsNormalized(t *testing.T) {
 }
 
 func TestSaveStationsReplacesByIDAndInsertsTheRest(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	existing, err := fixture.service.SaveStation(t.Context(), testcatalogue.NewStation())
 	assert.NoError(t, err)
@@ -46,6 +48,7 @@ func TestSaveStationsReplacesByIDAndInsertsTheRest(t *testing.T) {
 }
 
 func TestDeletedStationIsNotFound(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	station, err := fixture.service.SaveStation(t.Context(), testcatalogue.NewStation())
 	assert.NoError(t, err)

@@ -26,6 +26,7 @@ func listFeedback(t *testing.T, server *apitest.Server, isResolved bool) []feedb
 }
 
 func TestUserFeedbackIsStoredWithAccountAddress(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	session := server.SignIn(t, "aiko@example.com")
 
@@ -38,6 +39,7 @@ func TestUserFeedbackIsStoredWithAccountAddress(t *testing.T) {
 }
 
 func TestFeedbackWithoutValidTokenIsFromGuest(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	for _, token := range []string{"", "revoked"} {
 		created := apitest.Decode[api.Feedback](t, sendFeedback(t, server, token, question), http.StatusCreated)
@@ -47,6 +49,7 @@ func TestFeedbackWithoutValidTokenIsFromGuest(t *testing.T) {
 }
 
 func TestMessageLengthIsCountedInCharacters(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	for _, message := range []string{strings.Repeat("あ", 10), strings.Repeat("😀", 2000)} {
 		response := sendFeedback(t, server, "", api.FeedbackRequest{Category: "idea", Message: message})
@@ -56,6 +59,7 @@ func TestMessageLengthIsCountedInCharacters(t *testing.T) {
 }
 
 func TestFeedbackRefusalNamesInvalidField(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	for name, testCase := range map[string]struct {
 		body          api.FeedbackRequest
@@ -78,6 +82,7 @@ func TestFeedbackRefusalNamesInvalidField(t *testing.T) {
 }
 
 func TestClientAddressSendsAtMost60MessagesAnHour(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 
 	responses := apitest.SendConcurrently(65, func(int) apitest.Response { return sendFeedback(t, server, "", question) })
@@ -86,6 +91,7 @@ func TestClientAddressSendsAtMost60MessagesAnHour(t *testing.T) {
 }
 
 func TestResolvedFeedbackMovesToResolvedList(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	id := apitest.Decode[api.Feedback](t, sendFeedback(t, server, "", question), http.StatusCreated).ID
 

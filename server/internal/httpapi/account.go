@@ -31,7 +31,7 @@ func (s *server) VerifySignInCode(
 	if err != nil {
 		return nil, err
 	}
-	return api.VerifySignInCode200JSONResponse{Token: session.Token, User: convertUser(session.User)}, nil
+	return api.VerifySignInCode200JSONResponse{Token: session.Token, User: encodeUser(session.User)}, nil
 }
 
 func (s *server) DeleteSession(
@@ -41,7 +41,7 @@ func (s *server) DeleteSession(
 }
 
 func (*server) GetAccount(ctx context.Context, _ api.GetAccountRequestObject) (api.GetAccountResponseObject, error) {
-	return api.GetAccount200JSONResponse(convertUser(getUser(ctx))), nil
+	return api.GetAccount200JSONResponse(encodeUser(getUser(ctx))), nil
 }
 
 func (s *server) UpdateAccount(
@@ -54,7 +54,7 @@ func (s *server) UpdateAccount(
 	if err != nil {
 		return nil, err
 	}
-	return api.UpdateAccount200JSONResponse(convertUser(user)), nil
+	return api.UpdateAccount200JSONResponse(encodeUser(user)), nil
 }
 
 func (s *server) DeleteAccount(
@@ -63,7 +63,7 @@ func (s *server) DeleteAccount(
 	return api.DeleteAccount204Response{}, s.Accounts.DeleteUser(ctx, getUser(ctx).ID)
 }
 
-func convertUser(user account.User) api.User {
+func encodeUser(user account.User) api.User {
 	return api.User{
 		ID:            user.ID,
 		Email:         user.Email,

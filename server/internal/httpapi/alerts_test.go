@@ -27,6 +27,7 @@ func saveOneDayNotice(t *testing.T, server *apitest.Server, notice catalogue.Not
 }
 
 func TestAlertsHoldNoticesAndFeedAlerts(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	notice := saveOneDayNotice(t, server, festivalNotice, festivalDate)
 
@@ -40,6 +41,7 @@ func TestAlertsHoldNoticesAndFeedAlerts(t *testing.T) {
 }
 
 func TestNoticeIsListedThroughItsEndDate(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	saveOneDayNotice(t, server, festivalNotice, festivalDate)
 
@@ -51,6 +53,7 @@ func TestNoticeIsListedThroughItsEndDate(t *testing.T) {
 }
 
 func TestNoticesWithIdenticalTextsMergeTheirPeriods(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	saveOneDayNotice(t, server, festivalNotice, festivalDate)
 	saveOneDayNotice(t, server, festivalNotice, festivalDate.AddDays(7))
@@ -62,6 +65,7 @@ func TestNoticesWithIdenticalTextsMergeTheirPeriods(t *testing.T) {
 }
 
 func TestNoticeThatRepeatsFeedAlertAppearsOnceUnderFeedAlertID(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	notice := catalogue.Notice{Title: fakerouting.Alert.Title, Description: fakerouting.Alert.Description}
 	saveOneDayNotice(t, server, notice, festivalDate)

@@ -20,6 +20,7 @@ func getAsGuest[T any](t *testing.T, server *apitest.Server, path string) T {
 }
 
 func TestEmptyInstallationServesConformingResponses(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	for _, path := range []string{"/catalogue", "/operator", "/pois", "/mobility-stations", "/alerts"} {
 		t.Run(path, func(t *testing.T) {
@@ -29,6 +30,7 @@ func TestEmptyInstallationServesConformingResponses(t *testing.T) {
 }
 
 func TestCatalogueListsProductWithItsArea(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	product := testcatalogue.SaveProduct(t, server.Catalogue, testcatalogue.NewProduct())
 	area := testcatalogue.NewArea(product.AreaID)
@@ -45,6 +47,7 @@ func TestCatalogueListsProductWithItsArea(t *testing.T) {
 }
 
 func TestCatalogueListsTrainAndBusProductFirst(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	busOnly := testcatalogue.NewProduct()
 	busOnly.Code, busOnly.Modes = "bus", []routing.Mode{routing.ModeBus}
@@ -57,6 +60,7 @@ func TestCatalogueListsTrainAndBusProductFirst(t *testing.T) {
 }
 
 func TestMissingTranslationFallsBackToOtherLanguage(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	product := testcatalogue.NewProduct()
 	product.Name.En = ""
@@ -68,6 +72,7 @@ func TestMissingTranslationFallsBackToOtherLanguage(t *testing.T) {
 }
 
 func TestOperatorHoldsSellerDetails(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	seller := testcatalogue.SaveSeller(t, server.Catalogue)
 
@@ -80,6 +85,7 @@ func TestOperatorHoldsSellerDetails(t *testing.T) {
 }
 
 func TestDataCreditsCombineFeedAndOperatorCreditsOnceEach(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	operator := testcatalogue.NewOperator()
 	operator.DataCredits = []locale.Text{{En: "Wikidata"}, fakerouting.Attribution}

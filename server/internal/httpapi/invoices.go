@@ -17,7 +17,7 @@ func (s *server) ListInvoices(
 		return nil, err
 	}
 	return api.ListInvoices200JSONResponse{
-		Items: mapSlice(page.Items, s.convertInvoice), NextCursor: omitZero(page.NextCursor),
+		Items: mapSlice(page.Items, s.encodeInvoice), NextCursor: omitZero(page.NextCursor),
 	}, nil
 }
 
@@ -31,35 +31,35 @@ func (s *server) GetInvoicePdf(
 	return api.GetInvoicePdf200ApplicationPdfResponse{Body: bytes.NewReader(pdf), ContentLength: int64(len(pdf))}, nil
 }
 
-func (s *server) convertOptionalInvoice(document *invoice.Invoice) *api.Invoice {
+func (s *server) encodeOptionalInvoice(document *invoice.Invoice) *api.Invoice {
 	if document == nil {
 		return nil
 	}
-	return new(s.convertInvoice(*document))
+	return new(s.encodeInvoice(*document))
 }
 
-func (s *server) convertInvoice(document invoice.Invoice) api.Invoice {
-	converted := api.Invoice{
+func (s *server) encodeInvoice(document invoice.Invoice) api.Invoice {
+	encoded := api.Invoice{
 		ID:       document.ID,
 		OrderID:  document.OrderID,
 		UserID:   document.UserID,
 		Kind:     api.InvoiceKind(document.Kind),
 		Number:   document.Number,
 		IssuedAt: document.IssuedAt.In(clock.Tokyo),
-		Lines:    mapSlice(document.Lines, convertInvoiceLine),
+		Lines:    mapSlice(document.Lines, encodeInvoiceLine),
 		TotalJpy: document.TotalJPY,
 		TaxJpy:   document.TaxJPY,
 		PdfURL:   s.PublicBaseURL + "/invoices/" + document.ID.String() + "/pdf",
 	}
 	if original := document.Original; original != nil {
-		converted.OriginalInvoice = &api.InvoiceReference{
+		encoded.OriginalInvoice = &api.InvoiceReference{
 			Number: original.Number, IssuedAt: original.IssuedAt.In(clock.Tokyo),
 		}
 	}
-	return converted
+	return encoded
 }
 
-func convertInvoiceLine(line invoice.Line) api.InvoiceLine {
+func encodeInvoiceLine(line invoice.Line) api.InvoiceLine {
 	return api.InvoiceLine{
 		ItemKind:     api.ItemKind(line.ItemKind),
 		Name:         line.Name,

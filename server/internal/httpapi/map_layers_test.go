@@ -21,6 +21,7 @@ func newConditionalRequest(t *testing.T, server *apitest.Server, path string) ap
 }
 
 func TestUnchangedMapLayerIsNotModified(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	for _, path := range []string{"/stops", "/pois", "/mobility-stations"} {
 		t.Run(path, func(t *testing.T) {
@@ -32,6 +33,7 @@ func TestUnchangedMapLayerIsNotModified(t *testing.T) {
 }
 
 func TestChangedMapLayerIsSentAgain(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	request := newConditionalRequest(t, server, "/pois")
 	testcatalogue.SavePOI(t, server.Catalogue, testcatalogue.NewTicketPOI())
@@ -40,6 +42,7 @@ func TestChangedMapLayerIsSentAgain(t *testing.T) {
 }
 
 func TestStopLayerListsStopsWithModes(t *testing.T) {
+	t.Parallel()
 	actual := getAsGuest[api.StopList](t, apitest.NewServer(t), "/stops")
 
 	assert.Equal(t, actual.Items[0], api.Stop{
@@ -49,6 +52,7 @@ func TestStopLayerListsStopsWithModes(t *testing.T) {
 }
 
 func TestMobilityStationCarriesOperatorName(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	operator := catalogue.MobilityOperator{ID: "bike_a", Name: locale.Text{En: "Izu Bikes", Ja: "伊豆バイク"}}
 	assert.NoError(t, server.Catalogue.SaveMobilityOperator(t.Context(), operator))

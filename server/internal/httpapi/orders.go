@@ -23,9 +23,9 @@ func (s *server) CreateOrder(
 		return nil, err
 	}
 	if result.Order.Status == order.StatusPending {
-		return api.CreateOrder202JSONResponse(s.convertOrderResult(result)), nil
+		return api.CreateOrder202JSONResponse(s.encodeOrderResult(result)), nil
 	}
-	return api.CreateOrder201JSONResponse(s.convertOrderResult(result)), nil
+	return api.CreateOrder201JSONResponse(s.encodeOrderResult(result)), nil
 }
 
 func (s *server) GetOrder(ctx context.Context, request api.GetOrderRequestObject) (api.GetOrderResponseObject, error) {
@@ -33,25 +33,25 @@ func (s *server) GetOrder(ctx context.Context, request api.GetOrderRequestObject
 	if err != nil {
 		return nil, err
 	}
-	return api.GetOrder200JSONResponse(s.convertOrderResult(result)), nil
+	return api.GetOrder200JSONResponse(s.encodeOrderResult(result)), nil
 }
 
-func (s *server) convertOrderResult(result order.Result) api.OrderResult {
-	converted := api.OrderResult{
-		Order:   convertOrder(result.Order),
+func (s *server) encodeOrderResult(result order.Result) api.OrderResult {
+	encoded := api.OrderResult{
+		Order:   encodeOrder(result.Order),
 		Passes:  []api.Pass{},
 		Tickets: []api.AttractionTicket{},
-		Invoice: s.convertOptionalInvoice(result.Invoice),
+		Invoice: s.encodeOptionalInvoice(result.Invoice),
 	}
 	if result.Order.Kind == ticket.KindPass {
-		converted.Passes = mapSlice(result.Items, s.convertPass)
+		encoded.Passes = mapSlice(result.Items, s.encodePass)
 	} else {
-		converted.Tickets = mapSlice(result.Items, s.convertTicket)
+		encoded.Tickets = mapSlice(result.Items, s.encodeTicket)
 	}
-	return converted
+	return encoded
 }
 
-func convertOrder(source order.Order) api.Order {
+func encodeOrder(source order.Order) api.Order {
 	item := api.OrderItem{Name: source.Name, Qty: source.Quantity, UnitPriceJpy: source.PriceJPY}
 	if source.Kind == ticket.KindPass {
 		item.ProductID = &source.CatalogueID

@@ -38,12 +38,18 @@ func TestCardFormReportsGatewayOutage(t *testing.T) {
 	response.AssertError(t, api.ErrorCodePaymentGatewayUnavailable, "")
 }
 
-func TestSignInAndAccountDeletionWorkDuringGatewayOutage(t *testing.T) {
+func TestSignInWorksDuringGatewayOutage(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.Gateway.SetAvailable(false)
+
+	assert.Equal(t, server.SignIn(t, "ken@example.com").User.Email, "ken@example.com")
+}
+
+func TestAccountDeletionWorksDuringGatewayOutage(t *testing.T) {
 	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	fixture.Gateway.SetAvailable(false)
-
-	fixture.SignIn(t, "ken@example.com")
 
 	fixture.Buyer.Send(t, http.MethodDelete, "/account", nil).AssertStatus(t, http.StatusNoContent)
 }

@@ -17,7 +17,7 @@ func (s *server) ListPasses(
 		return nil, err
 	}
 	return api.ListPasses200JSONResponse{
-		Items: mapSlice(page.Items, s.convertPass), NextCursor: omitZero(page.NextCursor),
+		Items: mapSlice(page.Items, s.encodePass), NextCursor: omitZero(page.NextCursor),
 	}, nil
 }
 
@@ -29,13 +29,13 @@ func (s *server) RefundPass(
 		return nil, err
 	}
 	return api.RefundPass200JSONResponse{
-		Pass:         s.convertPass(result.Item),
+		Pass:         s.encodePass(result.Item),
 		RefundStatus: getRefundStatus(result),
-		CreditNote:   s.convertOptionalInvoice(result.CreditNote),
+		CreditNote:   s.encodeOptionalInvoice(result.CreditNote),
 	}, nil
 }
 
-func (s *server) convertPass(item ticket.Item) api.Pass {
+func (s *server) encodePass(item ticket.Item) api.Pass {
 	return api.Pass{
 		ID:          item.ID,
 		OrderID:     item.OrderID,

@@ -20,7 +20,7 @@ func (s *server) GetPaymentProfile(
 	if err != nil {
 		return nil, err
 	}
-	return api.GetPaymentProfile200JSONResponse(convertPaymentProfile(profile)), nil
+	return api.GetPaymentProfile200JSONResponse(encodePaymentProfile(profile)), nil
 }
 
 func (s *server) SavePaymentProfile(
@@ -30,7 +30,7 @@ func (s *server) SavePaymentProfile(
 	if err != nil {
 		return nil, err
 	}
-	return api.SavePaymentProfile200JSONResponse(convertPaymentProfile(profile)), nil
+	return api.SavePaymentProfile200JSONResponse(encodePaymentProfile(profile)), nil
 }
 
 func (s *server) DeletePaymentProfile(
@@ -58,7 +58,7 @@ func (*server) GetCardFormReturnPage(
 	return pageResponse{status: http.StatusOK, body: body}, err
 }
 
-func convertPaymentProfile(profile payment.Profile) api.PaymentProfile {
+func encodePaymentProfile(profile payment.Profile) api.PaymentProfile {
 	return api.PaymentProfile{
 		ID:        profile.ID,
 		CardBrand: profile.Brand,

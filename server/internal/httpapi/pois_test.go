@@ -23,6 +23,7 @@ func newDiscountRequest(t *testing.T, server *apitest.Server) apitest.Request {
 }
 
 func TestPOINamesNearestStopWithWalkTime(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	poi := testcatalogue.SavePOI(t, server.Catalogue, testcatalogue.NewDiscountPOI())
 
@@ -33,6 +34,7 @@ func TestPOINamesNearestStopWithWalkTime(t *testing.T) {
 }
 
 func TestPOILayerListsTicketPOI(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	poi := testcatalogue.SavePOI(t, server.Catalogue, testcatalogue.NewTicketPOI())
 
@@ -45,6 +47,7 @@ func TestPOILayerListsTicketPOI(t *testing.T) {
 }
 
 func TestUnpublishedPOIIsHidden(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	poi := testcatalogue.NewDiscountPOI()
 	poi.Published = false
@@ -57,6 +60,7 @@ func TestUnpublishedPOIIsHidden(t *testing.T) {
 }
 
 func TestNoGuestResponseHoldsDiscountCode(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	poiPath := "/pois/" + testcatalogue.SavePOI(t, server.Catalogue, testcatalogue.NewDiscountPOI()).ID.String()
 	server.RunJobs(t)
@@ -77,6 +81,7 @@ func TestNoGuestResponseHoldsDiscountCode(t *testing.T) {
 }
 
 func TestDiscountCodeIsShownThroughItsLastDate(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	request := newDiscountRequest(t, server)
 	server.Clock.Set(t, "2027-05-31T23:59:59+09:00")
@@ -87,6 +92,7 @@ func TestDiscountCodeIsShownThroughItsLastDate(t *testing.T) {
 }
 
 func TestExpiredOfferHasNoCode(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	request := newDiscountRequest(t, server)
 	server.Clock.Set(t, "2027-06-01T00:00:00+09:00")
@@ -95,6 +101,7 @@ func TestExpiredOfferHasNoCode(t *testing.T) {
 }
 
 func TestPOIWithExpiredOfferIsListedAsInfo(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	testcatalogue.SavePOI(t, server.Catalogue, testcatalogue.NewDiscountPOI())
 	server.Clock.Set(t, "2027-06-01T00:00:00+09:00")
@@ -106,6 +113,7 @@ func TestPOIWithExpiredOfferIsListedAsInfo(t *testing.T) {
 }
 
 func TestPhotoIsServedAsImmutableJPEG(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
 	poi := testcatalogue.SavePOI(t, server.Catalogue, testcatalogue.NewTicketPOI())
 	var upload bytes.Buffer

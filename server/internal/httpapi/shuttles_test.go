@@ -49,6 +49,7 @@ func (c shuttleClient) createBooking(t *testing.T, body api.ShuttleRequest) api.
 }
 
 func TestShuttleServiceIsNotFoundUntilSetUp(t *testing.T) {
+	t.Parallel()
 	response := apitest.NewServer(t).Send(t, apitest.Request{Path: "/shuttle-service"})
 
 	response.AssertError(t, api.ErrorCodeNotFound, "")

@@ -23,7 +23,7 @@ func (s *server) ListTickets(
 		return nil, err
 	}
 	return api.ListTickets200JSONResponse{
-		Items: mapSlice(page.Items, s.convertTicket), NextCursor: omitZero(page.NextCursor),
+		Items: mapSlice(page.Items, s.encodeTicket), NextCursor: omitZero(page.NextCursor),
 	}, nil
 }
 
@@ -34,7 +34,7 @@ func (s *server) UseTicket(
 	if err != nil {
 		return nil, err
 	}
-	return api.UseTicket200JSONResponse(s.convertTicket(item)), nil
+	return api.UseTicket200JSONResponse(s.encodeTicket(item)), nil
 }
 
 func (s *server) RefundTicket(
@@ -45,13 +45,13 @@ func (s *server) RefundTicket(
 		return nil, err
 	}
 	return api.RefundTicket200JSONResponse{
-		Ticket:       s.convertTicket(result.Item),
+		Ticket:       s.encodeTicket(result.Item),
 		RefundStatus: getRefundStatus(result),
-		CreditNote:   s.convertOptionalInvoice(result.CreditNote),
+		CreditNote:   s.encodeOptionalInvoice(result.CreditNote),
 	}, nil
 }
 
-func (s *server) convertTicket(item ticket.Item) api.AttractionTicket {
+func (s *server) encodeTicket(item ticket.Item) api.AttractionTicket {
 	return api.AttractionTicket{
 		ID:         item.ID,
 		OrderID:    item.OrderID,

@@ -31,14 +31,14 @@ func (s *server) GetVerificationPage(
 func (s *server) ListTicketKeys(
 	context.Context, api.ListTicketKeysRequestObject,
 ) (api.ListTicketKeysResponseObject, error) {
-	return api.ListTicketKeys200JSONResponse{Items: mapSlice(s.Tickets.ListPublicKeys(), convertTicketKey)}, nil
+	return api.ListTicketKeys200JSONResponse{Items: mapSlice(s.Tickets.ListPublicKeys(), encodeTicketKey)}, nil
 }
 
 func (s *server) getQRPayload(item ticket.Item) string {
 	return s.PublicBaseURL + "/verify/" + s.Tickets.SignToken(item)
 }
 
-func convertTicketKey(key ticket.PublicKey) api.TicketKey {
+func encodeTicketKey(key ticket.PublicKey) api.TicketKey {
 	return api.TicketKey{
 		Kid: hex.EncodeToString(key.ID[:]), Kty: "OKP", Crv: "Ed25519", X: base64.RawURLEncoding.EncodeToString(key.Key),
 	}

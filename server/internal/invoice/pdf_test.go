@@ -41,6 +41,7 @@ func assertContains(t *testing.T, actual string, expectedParts ...string) {
 }
 
 func TestInvoicePDFHoldsQualifiedInvoiceFields(t *testing.T) {
+	t.Parallel()
 	text := extractText(t, newInvoice(3700, 5))
 
 	assertContains(t, text, "領収書", "2027-000412", "2027年5月1日", "株式会社キンメトラベル", "T1234567890123",
@@ -48,6 +49,7 @@ func TestInvoicePDFHoldsQualifiedInvoiceFields(t *testing.T) {
 }
 
 func TestCreditNotePDFNamesOriginalInvoiceAndDate(t *testing.T) {
+	t.Parallel()
 	original := newInvoice(3700, 5)
 
 	text := extractText(t, invoice.NewCreditNote(original, 0, original.Issuer, saleTime.AddDate(0, 0, 2)))
@@ -56,6 +58,7 @@ func TestCreditNotePDFNamesOriginalInvoiceAndDate(t *testing.T) {
 }
 
 func TestPDFKeepsRecipientNameAsText(t *testing.T) {
+	t.Parallel()
 	for _, name := range []string{"髙橋 﨑子", `<b>(Aiko\)</b>`, "Nguyễn Đức", "Дарья"} {
 		document := newInvoice(4300, 1)
 		document.RecipientName = name
@@ -65,6 +68,7 @@ func TestPDFKeepsRecipientNameAsText(t *testing.T) {
 }
 
 func TestPDFPrintsKoreanChineseAndRareJapaneseNames(t *testing.T) {
+	t.Parallel()
 	document := newInvoice(4300, 1)
 	document.RecipientName = "김민준 张晓玥 陳姵妘 𠮷田 \ufa19田"
 
@@ -79,6 +83,7 @@ func TestPDFEmbedsNoFallbackFontForCommonJapaneseName(t *testing.T) {
 }
 
 func TestPDFListsCharactersThatFontsLack(t *testing.T) {
+	t.Parallel()
 	document := newInvoice(4300, 1)
 	document.RecipientName = "山田 😀 ع"
 
@@ -86,6 +91,7 @@ func TestPDFListsCharactersThatFontsLack(t *testing.T) {
 }
 
 func TestPDFContinuesLongTextsOnNextPage(t *testing.T) {
+	t.Parallel()
 	repeatText := func(count int) locale.Text {
 		return locale.Text{En: strings.Repeat("W", count), Ja: strings.Repeat("豆", count)}
 	}
@@ -98,6 +104,7 @@ func TestPDFContinuesLongTextsOnNextPage(t *testing.T) {
 }
 
 func TestPDFRendersWithoutIssuerOrRecipient(t *testing.T) {
+	t.Parallel()
 	document := newInvoice(4300, 1)
 	document.Issuer, document.RecipientName = catalogue.Seller{}, ""
 

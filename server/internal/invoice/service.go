@@ -3,13 +3,19 @@ package invoice
 
 import (
 	"context"
+	"regexp"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
+	"golang.org/x/text/width"
 
+	"kinme.app/server/internal/apperror"
 	"kinme.app/server/internal/pagination"
 	"kinme.app/server/internal/postgres"
 )
+
+var numberPattern = regexp.MustCompile(`^\d{4}-\d{6,}$`)
 
 // Service reads invoices and credit notes.
 type Service struct {
@@ -36,4 +42,13 @@ func (s *Service) GetUserPDF(ctx context.Context, userID, id uuid.UUID) ([]byte,
 		return nil, err
 	}
 	return RenderPDF(document)
+}
+
+// FindInvoiceByNumber returns any user's document for the operator, or apperror.ErrNotFound.
+func (s *Service) FindInvoiceByNumber(ctx context.Context, number string) (Invoice, error) {
+	number = strings.TrimSpace(width.Fold.String(number))
+	if !numberPattern.MatchString(number) {
+		return Invoice{}, apperror.ErrNotFound
+	}
+	return postgres.QueryOne[Invoice](ctx, s.pool, selectInvoices+"WHERE number = $1", number)
 }

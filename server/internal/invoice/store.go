@@ -54,3 +54,24 @@ func AnonymizeUserInvoices(ctx context.Context, tx pgx.Tx, userID uuid.UUID) err
 	_, err := tx.Exec(ctx, "UPDATE invoices SET user_id = NULL, recipient_name = '' WHERE user_id = $1", userID)
 	return err
 }
+
+// VisitInvoices calls visit for every document from firstDate through lastDate, oldest first. It
+// holds a connection meanwhile, so visit must not wait for the network.
+func VisitInvoices(
+	ctx context.Context, querier postgres.Querier, firstDate, lastDate clock.Date, visit func(Invoice),
+) error {
+	const query = selectInvoices + "WHERE issued_at >= $1 AND issued_at < $2 ORDER BY issued_at, id"
+	rows, err := querier.Query(ctx, query, firstDate.Start(), lastDate.AddDays(1).Start())
+	if err != nil {
+		return err
+	}
+	defer rows.Close()
+	for rows.Next() {
+		document, err := pgx.RowToStructByName[Invoice](rows)
+		if err != nil {
+			return err
+		}
+		visit(document)
+	}
+	return rows.Err()
+}

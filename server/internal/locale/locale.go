@@ -1,4 +1,4 @@
-// Package locale defines the supported languages and text that exists in both.
+// Package locale defines the supported languages, text that exists in both, and their formats.
 package locale
 
 import "cmp"

@@ -69,7 +69,7 @@ func (s *Service) findOrInsertOrder(
 	case errors.Is(err, apperror.ErrNotFound):
 		return insertPendingOrder(ctx, tx, user, request, s.getNow())
 	case err == nil && !request.matchesOrder(existing):
-		return checkout{}, ErrIdempotencyKeyReused
+		return checkout{}, apperror.ErrIdempotencyKeyReused
 	default:
 		return checkout{order: existing}, err
 	}

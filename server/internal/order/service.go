@@ -22,13 +22,12 @@ const completionTimeout = 12 * time.Second
 
 // The package's refusals.
 var (
-	ErrPaymentDeclined      = apperror.New(apperror.CodePaymentDeclined, "the payment failed and nothing was charged")
-	ErrPriceChanged         = apperror.New(apperror.CodePriceChanged, "expectedTotalJpy is not the current total")
-	ErrNotOnSale            = apperror.New(apperror.CodeNotOnSale, "the pass or ticket is not on sale")
-	ErrVenueClosed          = apperror.New(apperror.CodeVenueClosed, "the venue is closed on startDate")
-	ErrIdempotencyKeyReused = apperror.New(apperror.CodeIdempotencyKeyReused, "Idempotency-Key has another request body")
-	ErrRefundNotAllowed     = apperror.New(apperror.CodeRefundNotAllowed, "refunds end when the first valid date begins")
-	ErrAccountHasPasses     = apperror.New(
+	ErrPaymentDeclined  = apperror.New(apperror.CodePaymentDeclined, "the payment failed and nothing was charged")
+	ErrPriceChanged     = apperror.New(apperror.CodePriceChanged, "expectedTotalJpy is not the current total")
+	ErrNotOnSale        = apperror.New(apperror.CodeNotOnSale, "the pass or ticket is not on sale")
+	ErrVenueClosed      = apperror.New(apperror.CodeVenueClosed, "the venue is closed on startDate")
+	ErrRefundNotAllowed = apperror.New(apperror.CodeRefundNotAllowed, "refunds end when the first valid date begins")
+	ErrAccountHasPasses = apperror.New(
 		apperror.CodeAccountHasPasses, "a pass is active or upcoming, or a payment or refund is pending")
 )
 

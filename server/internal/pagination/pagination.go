@@ -1,11 +1,8 @@
 // Package pagination implements keyset pagination over (timestamp, id), newest first.
-//
-// A query takes the cursor's two fields and QueryLimit:
-//
-//	WHERE (created_at, id) < ($1, $2) ORDER BY created_at DESC, id DESC LIMIT $3
 package pagination
 
 import (
+	"context"
 	"strconv"
 	"strings"
 	"time"
@@ -13,6 +10,7 @@ import (
 	"github.com/google/uuid"
 
 	"kinme.app/server/internal/apperror"
+	"kinme.app/server/internal/postgres"
 )
 
 const (
@@ -61,4 +59,19 @@ func ParseCursor(text string) (Cursor, error) {
 
 func (c Cursor) String() string {
 	return strconv.FormatInt(c.Time.UnixMicro(), 10) + "_" + c.ID.String()
+}
+
+// QueryPage returns the page after cursorText. In sql, $1 and $2 are the cursor's fields, $3 is
+// QueryLimit, and args start at $4:
+//
+//	WHERE (created_at, id) < ($1, $2) ORDER BY created_at DESC, id DESC LIMIT $3
+func QueryPage[T any](
+	ctx context.Context, querier postgres.Querier, cursorText string, getCursor func(T) Cursor, sql string, args ...any,
+) (Page[T], error) {
+	cursor, err := ParseCursor(cursorText)
+	if err != nil {
+		return Page[T]{}, err
+	}
+	rows, err := postgres.QueryRows[T](ctx, querier, sql, append([]any{cursor.Time, cursor.ID, QueryLimit}, args...)...)
+	return NewPage(rows, getCursor), err
 }

@@ -1,12 +1,14 @@
 package shuttle
 
 import (
+	"cmp"
 	"time"
 
 	"github.com/google/uuid"
 
 	"kinme.app/server/internal/geo"
 	"kinme.app/server/internal/locale"
+	"kinme.app/server/internal/pagination"
 	"kinme.app/server/internal/shuttle/dispatch"
 )
 
@@ -55,9 +57,9 @@ func (p Point) GetPosition() geo.Point {
 	return geo.Point{Lat: p.Lat, Lng: p.Lng}
 }
 
-// GetLabel returns the point's name for a reader of language.
-func (p Point) GetLabel(language locale.Language) string {
-	return locale.Text{En: p.Label, Ja: p.LabelJa}.In(language)
+// GetName returns the point's labels as one text.
+func (p Point) GetName() locale.Text {
+	return locale.Text{En: p.Label, Ja: p.LabelJa}
 }
 
 // Booking is a visitor's request for a ride, and its outcome.
@@ -94,6 +96,15 @@ func (b Booking) GetWindowEnd() *time.Time {
 		return nil
 	}
 	return new(b.WindowStart.Add(dispatch.WindowDuration))
+}
+
+// GetStartTime returns the start of the pickup window, or the requested time if there is no window.
+func (b Booking) GetStartTime() time.Time {
+	return *cmp.Or(b.WindowStart, &b.RequestedTime)
+}
+
+func (b Booking) getCursor() pagination.Cursor {
+	return pagination.Cursor{Time: b.CreatedAt, ID: b.ID}
 }
 
 // toRide returns the ride at its requested time, or as planned once it has a vehicle.

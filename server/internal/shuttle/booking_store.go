@@ -30,19 +30,9 @@ func (s *Service) GetBookingForOperator(ctx context.Context, bookingID uuid.UUID
 }
 
 // ListBookings returns one page of the user's bookings, newest first.
-func (s *Service) ListBookings(
-	ctx context.Context, userID uuid.UUID, cursorText string,
-) (pagination.Page[Booking], error) {
-	cursor, err := pagination.ParseCursor(cursorText)
-	if err != nil {
-		return pagination.Page[Booking]{}, err
-	}
-	bookings, err := postgres.QueryRows[Booking](ctx, s.pool, selectBookings+`
-		WHERE user_id = $1 AND (created_at, id) < ($2, $3) ORDER BY created_at DESC, id DESC LIMIT $4`,
-		userID, cursor.Time, cursor.ID, pagination.QueryLimit)
-	return pagination.NewPage(bookings, func(booking Booking) pagination.Cursor {
-		return pagination.Cursor{Time: booking.CreatedAt, ID: booking.ID}
-	}), err
+func (s *Service) ListBookings(ctx context.Context, userID uuid.UUID, cursor string) (pagination.Page[Booking], error) {
+	return pagination.QueryPage(ctx, s.pool, cursor, Booking.getCursor, selectBookings+`
+		WHERE user_id = $4 AND (created_at, id) < ($1, $2) ORDER BY created_at DESC, id DESC LIMIT $3`, userID)
 }
 
 // DeleteUserBookings deletes all of a user's bookings, which frees their seats. It is an

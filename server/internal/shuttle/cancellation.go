@@ -49,8 +49,8 @@ func (s *Service) CancelByOperator(ctx context.Context, bookingID uuid.UUID, not
 	if err != nil {
 		return Booking{}, err
 	}
-	if err := s.sendCancellationMail(ctx, booking); err != nil {
-		s.logger.WarnContext(ctx, "cancellation mail failed", "booking_id", booking.ID, "error", err)
+	if err := s.SendDueMail(context.WithoutCancel(ctx)); err != nil {
+		s.logger.WarnContext(ctx, "cancellation mail failed", "error", err)
 	}
 	return booking, nil
 }
@@ -65,7 +65,7 @@ func saveCancellation(ctx context.Context, tx pgx.Tx, booking Booking, details c
 		return ErrCancellationNotAllowed
 	}
 	_, err := tx.Exec(ctx, `
-		UPDATE shuttle_bookings SET status = 'cancelled', cancel_reason = $2, cancel_note = $3, mail_due_at = $4
+		UPDATE shuttle_bookings SET status = 'cancelled', cancel_reason = $2, cancel_note = $3, next_attempt_at = $4
 		WHERE id = $1`, booking.ID, details.reason, details.note, details.mailDueAt)
 	return err
 }

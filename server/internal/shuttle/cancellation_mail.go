@@ -1,24 +1,25 @@
 package shuttle
 
 import (
-	"cmp"
 	"context"
 	"errors"
 	"fmt"
 	"time"
 
+	"github.com/google/uuid"
+
 	"kinme.app/server/internal/apperror"
 	"kinme.app/server/internal/clock"
+	"kinme.app/server/internal/jobs"
 	"kinme.app/server/internal/locale"
 	"kinme.app/server/internal/mail"
 	"kinme.app/server/internal/postgres"
 )
 
-const (
-	mailRetryInterval = time.Minute
-	// mailExpiry is how long after the requested time an unsent mail is abandoned.
-	mailExpiry = 24 * time.Hour
-)
+// mailExpiry is how long after the requested time an unsent mail is abandoned.
+const mailExpiry = 24 * time.Hour
+
+var unsentMail = jobs.Queue[uuid.UUID]{Table: "shuttle_bookings", RetryDelay: time.Minute}
 
 var (
 	cancellationSubject = locale.Text{
@@ -36,52 +37,44 @@ var (
 	}
 )
 
-// SendDueMail repeats the cancellation mails that could not be sent.
+// SendDueMail sends the cancellation mails that are new, or due for another attempt.
 func (s *Service) SendDueMail(ctx context.Context) error {
-	now := s.getNow()
-	bookings, err := postgres.QueryRows[Booking](ctx, s.pool,
-		selectBookings+` WHERE mail_due_at <= $1 AND requested_time > $2 ORDER BY mail_due_at LIMIT $3`,
-		now, now.Add(-mailExpiry), jobBatchSize)
-	for _, booking := range bookings {
-		err = errors.Join(err, s.sendCancellationMail(ctx, booking))
-	}
-	return err
+	return unsentMail.ProcessDueRows(ctx, s.pool, s.clock, func(ctx context.Context, bookingID uuid.UUID) error {
+		// The booking is not found if its mail has expired, or its account was deleted since the claim.
+		if err := s.sendCancellationMail(ctx, bookingID); err != nil && !errors.Is(err, apperror.ErrNotFound) {
+			return err
+		}
+		const statement = `UPDATE shuttle_bookings SET next_attempt_at = NULL WHERE id = $1`
+		_, err := s.pool.Exec(context.WithoutCancel(ctx), statement, bookingID)
+		return err
+	})
 }
 
-// sendCancellationMail sends booking's mail if it is due. It claims the mail by postponing it, so
-// no other replica sends it and no transaction is open during the SMTP call.
-func (s *Service) sendCancellationMail(ctx context.Context, booking Booking) error {
-	type mailDetails struct {
-		Email    string
-		Language locale.Language
-		Phone    string
-	}
-	now := s.getNow()
-	details, err := postgres.QueryOne[mailDetails](ctx, s.pool, `
-		UPDATE shuttle_bookings AS booking SET mail_due_at = $3 FROM users, shuttle_settings
-		WHERE booking.id = $1 AND mail_due_at <= $2 AND users.id = booking.user_id
-		RETURNING email, language, phone`, booking.ID, now, now.Add(mailRetryInterval))
-	if errors.Is(err, apperror.ErrNotFound) {
-		return nil
-	}
+func (s *Service) sendCancellationMail(ctx context.Context, bookingID uuid.UUID) error {
+	details, err := postgres.QueryOne[cancellationMail](ctx, s.pool, `
+		SELECT booking.*, email, language, phone
+		FROM (`+selectBookings+` WHERE id = $1 AND requested_time > $2) AS booking
+			JOIN users ON users.id = booking.user_id CROSS JOIN shuttle_settings`,
+		bookingID, s.getNow().Add(-mailExpiry))
 	if err != nil {
 		return err
 	}
-	message := mail.Message{
-		To:      details.Email,
-		Subject: cancellationSubject.In(details.Language),
-		Text:    formatCancellationText(booking, details.Language, details.Phone),
-	}
-	if err := s.mail.Send(ctx, message); err != nil {
-		return err
-	}
-	_, err = s.pool.Exec(context.WithoutCancel(ctx),
-		`UPDATE shuttle_bookings SET mail_due_at = NULL WHERE id = $1`, booking.ID)
-	return err
+	return s.mail.Send(ctx, details.formatMessage())
 }
 
-func formatCancellationText(booking Booking, language locale.Language, phone string) string {
-	rideTime := cmp.Or(booking.WindowStart, &booking.RequestedTime).In(clock.Tokyo)
-	return fmt.Sprintf(cancellationTemplate.In(language), rideTime.Format(cancellationTimeLayout.In(language)),
-		booking.Pickup.GetLabel(language), booking.Dropoff.GetLabel(language), booking.CancelNote, phone)
+type cancellationMail struct {
+	Booking
+	Email    string
+	Language locale.Language
+	Phone    string
+}
+
+func (m cancellationMail) formatMessage() mail.Message {
+	rideTime := m.GetStartTime().In(clock.Tokyo).Format(cancellationTimeLayout.In(m.Language))
+	pickup, dropoff := m.Pickup.GetName().In(m.Language), m.Dropoff.GetName().In(m.Language)
+	return mail.Message{
+		To:      m.Email,
+		Subject: cancellationSubject.In(m.Language),
+		Text:    fmt.Sprintf(cancellationTemplate.In(m.Language), rideTime, pickup, dropoff, m.CancelNote, m.Phone),
+	}
 }

@@ -16,6 +16,7 @@ import (
 )
 
 func TestRepeatedCancellationSucceeds(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	booking := fixture.createBooking(t, 1)
 
@@ -27,6 +28,7 @@ func TestRepeatedCancellationSucceeds(t *testing.T) {
 }
 
 func TestCancellationAfterPickupIsRefused(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	booking, err := fixture.Shuttles.MarkPickedUp(t.Context(), fixture.createDueBooking(t).ID)
 	assert.NoError(t, err)
@@ -37,6 +39,7 @@ func TestCancellationAfterPickupIsRefused(t *testing.T) {
 }
 
 func TestOperatorCancellationRequiresNote(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 
 	_, err := fixture.Shuttles.CancelByOperator(t.Context(), fixture.createBooking(t, 1).ID, " ")
@@ -45,6 +48,7 @@ func TestOperatorCancellationRequiresNote(t *testing.T) {
 }
 
 func TestOperatorCancellationMailsVisitorInTheirLanguage(t *testing.T) {
+	t.Parallel()
 	for language, expected := range map[locale.Language]string{
 		locale.English:  "Sat 1 May, 11:00 (Japan time)\nPickup: Izukyu-Shimoda\nDrop-off: Shimoda Aquarium\nReason: 100% fog",
 		locale.Japanese: "5月1日 11:00\n乗車場所：伊豆急下田\n降車場所：下田海中水族館\n理由：100% fog",
@@ -62,15 +66,21 @@ func TestOperatorCancellationMailsVisitorInTheirLanguage(t *testing.T) {
 	}
 }
 
-func TestFailedCancellationMailIsSentOnceByJob(t *testing.T) {
-	fixture := newFixture(t)
+func (f shuttleFixture) cancelDuringSMTPOutage(t *testing.T) {
+	t.Helper()
 	stoppedInbox, err := fakesmtp.Start(t.Context())
 	assert.NoError(t, err)
 	stoppedInbox.Close()
-	failingClient, err := mail.NewClient(stoppedInbox.URL, fixture.Config.MailFrom)
+	failingClient, err := mail.NewClient(stoppedInbox.URL, f.Config.MailFrom)
 	assert.NoError(t, err)
-	_, err = fixture.newReplica(failingClient).CancelByOperator(t.Context(), fixture.createBooking(t, 1).ID, "Fog")
+	_, err = f.newReplica(failingClient).CancelByOperator(t.Context(), f.createBooking(t, 1).ID, "Fog")
 	assert.NoError(t, err)
+}
+
+func TestFailedCancellationMailIsSentOnceByJob(t *testing.T) {
+	t.Parallel()
+	fixture := newFixture(t)
+	fixture.cancelDuringSMTPOutage(t)
 	previousCount := len(fixture.Inbox.ListMessages(visitorEmail))
 
 	for range 2 {
@@ -81,7 +91,20 @@ func TestFailedCancellationMailIsSentOnceByJob(t *testing.T) {
 	assert.Equal(t, len(fixture.Inbox.ListMessages(visitorEmail)), previousCount+1)
 }
 
+func TestFailedCancellationMailIsAbandonedOneDayAfterRequestedTime(t *testing.T) {
+	t.Parallel()
+	fixture := newFixture(t)
+	fixture.cancelDuringSMTPOutage(t)
+	expected := fixture.Inbox.ListMessages(visitorEmail)
+
+	fixture.Clock.Set(t, rideTime.Add(24*time.Hour).Format(time.RFC3339))
+	fixture.RunJobs(t)
+
+	assert.Equal(t, fixture.Inbox.ListMessages(visitorEmail), expected)
+}
+
 func TestDeleteUserBookingsEmptiesSchedule(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	fixture.createBooking(t, 6)
 

@@ -14,6 +14,7 @@ import (
 )
 
 func TestThreeConcurrentRequestsFromOneUserHoldTwoBookings(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 
 	outcomes := runConcurrently(3, func(index int) string {
@@ -25,6 +26,7 @@ func TestThreeConcurrentRequestsFromOneUserHoldTwoBookings(t *testing.T) {
 }
 
 func TestConcurrentRequestsForLastSeatsConfirmOnlyOne(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	fixture.createBooking(t, 4)
 	userIDs := make([]uuid.UUID, 6)
@@ -41,6 +43,7 @@ func TestConcurrentRequestsForLastSeatsConfirmOnlyOne(t *testing.T) {
 }
 
 func TestConcurrentRetriesCreateOneBooking(t *testing.T) {
+	t.Parallel()
 	fixture, request := newFixture(t), testshuttle.NewRequest(rideTime, 1)
 
 	outcomes := runConcurrently(20, func(int) string {
@@ -52,6 +55,7 @@ func TestConcurrentRetriesCreateOneBooking(t *testing.T) {
 }
 
 func TestCancellationRacingConfirmationFreesSeats(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	for range 10 {
 		booking := fixture.createPendingBooking(t)

@@ -20,13 +20,9 @@ const (
 	MaxDailyRequestCount = 200
 )
 
-// The refusals of a request that the user's other bookings do not allow.
-var (
-	ErrBookingLimitReached = apperror.New(apperror.CodeBookingLimitReached,
-		"a user may hold at most 2 pending or confirmed bookings")
-	ErrIdempotencyKeyReused = apperror.New(apperror.CodeIdempotencyKeyReused,
-		"Idempotency-Key was already used with another request body")
-)
+// ErrBookingLimitReached refuses a request from a user who already holds maxHeldBookingCount bookings.
+var ErrBookingLimitReached = apperror.New(apperror.CodeBookingLimitReached,
+	"a user may hold at most 2 pending or confirmed bookings")
 
 // CreateBooking commits a pending booking and then decides it. A repeat of the request returns the
 // same booking. The result is still pending only if the decision failed, which a job then repeats.
@@ -60,7 +56,7 @@ func (s *Service) createPendingBooking(ctx context.Context, userID uuid.UUID, re
 		if errors.Is(err, apperror.ErrNotFound) {
 			booking, err = s.insertBooking(ctx, tx, userID, request)
 		} else if err == nil && !request.matchesBooking(booking) {
-			err = ErrIdempotencyKeyReused
+			err = apperror.ErrIdempotencyKeyReused
 		}
 		return err
 	})

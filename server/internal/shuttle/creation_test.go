@@ -25,6 +25,7 @@ func (f shuttleFixture) insertRejectedBookings(t *testing.T, totalCount int) {
 }
 
 func TestBoundaryTimesAreAccepted(t *testing.T) {
+	t.Parallel()
 	for name, timestamp := range map[string]string{
 		"opening":          "2027-05-02T09:00:00+09:00",
 		"closing":          "2027-05-01T17:00:00+09:00",
@@ -40,6 +41,7 @@ func TestBoundaryTimesAreAccepted(t *testing.T) {
 }
 
 func TestImmediateRequestOutsideHoursIsRefused(t *testing.T) {
+	t.Parallel()
 	fixture, request := newFixture(t), testshuttle.NewRequest(rideTime, 1)
 	request.RequestedTime = nil
 	fixture.Clock.Set(t, "2027-05-01T17:00:01+09:00")
@@ -50,6 +52,7 @@ func TestImmediateRequestOutsideHoursIsRefused(t *testing.T) {
 }
 
 func TestRetryAfterClosingReturnsOriginalBooking(t *testing.T) {
+	t.Parallel()
 	fixture, request := newFixture(t), testshuttle.NewRequest(rideTime, 1)
 	request.RequestedTime = nil
 	expected := fixture.submitRequest(t, request)
@@ -59,6 +62,7 @@ func TestRetryAfterClosingReturnsOriginalBooking(t *testing.T) {
 }
 
 func TestRetryWithFractionalSecondsMatchesItsBooking(t *testing.T) {
+	t.Parallel()
 	fixture, request := newFixture(t), testshuttle.NewRequest(rideTime.Add(123456789*time.Nanosecond), 1)
 	expected := fixture.submitRequest(t, request)
 
@@ -66,6 +70,7 @@ func TestRetryWithFractionalSecondsMatchesItsBooking(t *testing.T) {
 }
 
 func TestIdempotencyKeyWithAnotherBodyIsRefused(t *testing.T) {
+	t.Parallel()
 	fixture, original := newFixture(t), testshuttle.NewRequest(rideTime, 1)
 	fixture.submitRequest(t, original)
 	for name, change := range map[string]func(*shuttle.Request){
@@ -80,12 +85,13 @@ func TestIdempotencyKeyWithAnotherBodyIsRefused(t *testing.T) {
 
 			_, err := fixture.Shuttles.CreateBooking(t.Context(), fixture.userID, request)
 
-			assert.ErrorIs(t, err, shuttle.ErrIdempotencyKeyReused)
+			assert.ErrorIs(t, err, apperror.ErrIdempotencyKeyReused)
 		})
 	}
 }
 
 func TestIdempotencyKeyIsScopedToUser(t *testing.T) {
+	t.Parallel()
 	fixture, request := newFixture(t), testshuttle.NewRequest(rideTime, 1)
 	fixture.submitRequest(t, request)
 	otherUserID := fixture.SignIn(t, "other@example.com").User.ID
@@ -97,6 +103,7 @@ func TestIdempotencyKeyIsScopedToUser(t *testing.T) {
 }
 
 func TestDailyRequestLimitIsEnforced(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	fixture.insertRejectedBookings(t, shuttle.MaxDailyRequestCount)
 
@@ -106,6 +113,7 @@ func TestDailyRequestLimitIsEnforced(t *testing.T) {
 }
 
 func TestBookingListContinuesAtCursor(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	fixture.insertRejectedBookings(t, pagination.PageSize+1)
 	firstPage, err := fixture.Shuttles.ListBookings(t.Context(), fixture.userID, "")

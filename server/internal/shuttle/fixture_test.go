@@ -2,7 +2,6 @@ package shuttle_test
 
 import (
 	"log/slog"
-	"sync"
 	"testing"
 	"time"
 
@@ -87,14 +86,8 @@ func (f shuttleFixture) listStops(t *testing.T) []shuttle.Stop {
 
 // runConcurrently calls run with each index below count, and counts the equal results.
 func runConcurrently(count int, run func(index int) string) map[string]int {
-	results := make([]string, count)
-	var group sync.WaitGroup
-	for index := range count {
-		group.Go(func() { results[index] = run(index) })
-	}
-	group.Wait()
 	countByResult := map[string]int{}
-	for _, result := range results {
+	for _, result := range apitest.SendConcurrently(count, run) {
 		countByResult[result]++
 	}
 	return countByResult

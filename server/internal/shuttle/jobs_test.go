@@ -9,6 +9,7 @@ import (
 )
 
 func TestJobConfirmsBookingLeftPending(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	booking := fixture.createPendingBooking(t)
 
@@ -18,6 +19,7 @@ func TestJobConfirmsBookingLeftPending(t *testing.T) {
 }
 
 func TestJobRejectsBookingPendingForFiveMinutes(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	booking := fixture.createPendingBooking(t)
 	fixture.Clock.Advance(5 * time.Minute)
@@ -28,6 +30,7 @@ func TestJobRejectsBookingPendingForFiveMinutes(t *testing.T) {
 }
 
 func TestJobRejectsPendingBookingThatNewZoneExcludes(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	booking := fixture.createPendingBooking(t)
 	assert.NoError(t, fixture.Shuttles.SaveSettings(t.Context(), newSettingsWithoutAquarium()))
@@ -38,6 +41,7 @@ func TestJobRejectsPendingBookingThatNewZoneExcludes(t *testing.T) {
 }
 
 func TestRideCompletesSixtyMinutesAfterItsWindow(t *testing.T) {
+	t.Parallel()
 	for timestamp, expected := range map[string]shuttle.Status{
 		"2027-05-01T12:09:59+09:00": shuttle.StatusConfirmed,
 		"2027-05-01T12:10:00+09:00": shuttle.StatusCompleted,

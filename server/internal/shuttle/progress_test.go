@@ -15,6 +15,7 @@ import (
 )
 
 func TestDayScheduleListsStopsInDrivingOrder(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	fixture.createBooking(t, 2)
 	fixture.createBooking(t, 3)
@@ -34,6 +35,7 @@ func TestDayScheduleListsStopsInDrivingOrder(t *testing.T) {
 }
 
 func TestRepeatedPickupKeepsFirstTime(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	booking, err := fixture.Shuttles.MarkPickedUp(t.Context(), fixture.createDueBooking(t).ID)
 	assert.NoError(t, err)
@@ -46,6 +48,7 @@ func TestRepeatedPickupKeepsFirstTime(t *testing.T) {
 }
 
 func TestMarkCompletedEndsBooking(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 
 	outcome := describeOutcome(fixture.Shuttles.MarkCompleted(t.Context(), fixture.createDueBooking(t).ID))
@@ -54,6 +57,7 @@ func TestMarkCompletedEndsBooking(t *testing.T) {
 }
 
 func TestNoShowCancelsBookingWithReason(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 
 	booking, err := fixture.Shuttles.MarkNoShow(t.Context(), fixture.createDueBooking(t).ID)
@@ -63,6 +67,7 @@ func TestNoShowCancelsBookingWithReason(t *testing.T) {
 }
 
 func TestRideCannotBeMarkedLongBeforeItsWindow(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	booking := fixture.createBooking(t, 1)
 
@@ -76,6 +81,7 @@ func TestRideCannotBeMarkedLongBeforeItsWindow(t *testing.T) {
 }
 
 func TestCancelledRideCannotBePickedUp(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	booking, err := fixture.Shuttles.CancelBooking(t.Context(), fixture.userID, fixture.createDueBooking(t).ID)
 	assert.NoError(t, err)

@@ -32,6 +32,7 @@ func TestValidateSettingsNamesInvalidField(t *testing.T) {
 }
 
 func TestZoneThatExcludesPromisedRideIsRefusedWithThatBooking(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	booking := fixture.createBooking(t, 1)
 
@@ -42,6 +43,7 @@ func TestZoneThatExcludesPromisedRideIsRefusedWithThatBooking(t *testing.T) {
 }
 
 func TestHoursThatExcludePromisedRideAreRefused(t *testing.T) {
+	t.Parallel()
 	fixture, settings := newFixture(t), testshuttle.NewSettings()
 	fixture.createBooking(t, 1)
 	settings.Hours.Opens = 12 * 60
@@ -50,6 +52,7 @@ func TestHoursThatExcludePromisedRideAreRefused(t *testing.T) {
 }
 
 func TestFinishedRideDoesNotBlockSettings(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	fixture.createBooking(t, 1)
 	fixture.Clock.Set(t, "2027-05-01T11:10:00+09:00")
@@ -58,6 +61,7 @@ func TestFinishedRideDoesNotBlockSettings(t *testing.T) {
 }
 
 func TestVehicleEditThatBreaksPromiseIsRefused(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	fixture.createBooking(t, 2)
 	fixture.createBooking(t, 3)
@@ -75,6 +79,7 @@ func TestVehicleEditThatBreaksPromiseIsRefused(t *testing.T) {
 }
 
 func TestUnneededSeatsCanBeRemoved(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	fixture.createBooking(t, 2)
 	fixture.vehicle.SeatCount = 2
@@ -88,6 +93,7 @@ func TestUnneededSeatsCanBeRemoved(t *testing.T) {
 }
 
 func TestInactiveVehicleIsNotAssigned(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	fixture.vehicle.Active = false
 	_, err := fixture.Shuttles.SaveVehicle(t.Context(), fixture.vehicle)
@@ -97,6 +103,7 @@ func TestInactiveVehicleIsNotAssigned(t *testing.T) {
 }
 
 func TestVehicleLabelMustBeUnique(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 
 	_, err := fixture.Shuttles.SaveVehicle(t.Context(), shuttle.Vehicle{Label: fixture.vehicle.Label, SeatCount: 4})
@@ -105,6 +112,7 @@ func TestVehicleLabelMustBeUnique(t *testing.T) {
 }
 
 func TestVehicleWithBookingsCannotBeDeleted(t *testing.T) {
+	t.Parallel()
 	fixture := newFixture(t)
 	fixture.createBooking(t, 1)
 

@@ -31,6 +31,7 @@ func getUseTime(t *testing.T, response apitest.Response) time.Time {
 }
 
 func TestFirstUseOfTicketWins(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	id, expected := fixture.BuyTicket(t, "2027-05-01").ID, fixture.Clock.Now()
 	useTicket(t, fixture, id, "")
@@ -42,6 +43,7 @@ func TestFirstUseOfTicketWins(t *testing.T) {
 }
 
 func TestOfflineUseSyncsAfterVisitDate(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	id := fixture.BuyTicket(t, "2027-05-01").ID
 	fixture.Clock.Advance(48 * time.Hour)
@@ -53,6 +55,7 @@ func TestOfflineUseSyncsAfterVisitDate(t *testing.T) {
 }
 
 func TestUseTimeInFutureIsRecordedAsNow(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 
 	response := useTicket(t, fixture, fixture.BuyTicket(t, "2027-05-01").ID, "2027-05-02T10:00:00+09:00")
@@ -61,6 +64,7 @@ func TestUseTimeInFutureIsRecordedAsNow(t *testing.T) {
 }
 
 func TestUseIsRefusedOutsideVisitDate(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	id := fixture.BuyTicket(t, "2027-05-02").ID
 	for _, now := range []string{"2027-05-01T23:59:59+09:00", "2027-05-03T00:00:00+09:00"} {
@@ -71,6 +75,7 @@ func TestUseIsRefusedOutsideVisitDate(t *testing.T) {
 }
 
 func TestUseOfRefundedTicketIsRefused(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	id := fixture.BuyTicket(t, "2027-05-02").ID
 	fixture.Buyer.Send(t, http.MethodPost, "/tickets/"+id.String()+"/refund", nil)
@@ -80,6 +85,7 @@ func TestUseOfRefundedTicketIsRefused(t *testing.T) {
 }
 
 func TestPassCannotBeUsedAsTicket(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	pass := fixture.BuyPasses(t, "2027-05-01", 1).Passes[0]
 
@@ -87,6 +93,7 @@ func TestPassCannotBeUsedAsTicket(t *testing.T) {
 }
 
 func TestTicketListDerivesStatusesFromClock(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	useTicket(t, fixture, fixture.BuyTicket(t, "2027-05-01").ID, "")
 	for _, visitDate := range []string{"2027-05-01", "2027-05-02", "2027-05-03"} {
@@ -104,6 +111,7 @@ func TestTicketListDerivesStatusesFromClock(t *testing.T) {
 }
 
 func TestPassListPagesThroughEveryPassNewestFirst(t *testing.T) {
+	t.Parallel()
 	fixture := apitest.NewSalesFixture(t)
 	var expected []api.Pass
 	for range 21 {

@@ -3,8 +3,8 @@ package apitest
 import "sync"
 
 // SendConcurrently runs send in requestCount goroutines, and returns the responses by index.
-func SendConcurrently(requestCount int, send func(index int) Response) []Response {
-	responses := make([]Response, requestCount)
+func SendConcurrently[T any](requestCount int, send func(index int) T) []T {
+	responses := make([]T, requestCount)
 	var group sync.WaitGroup
 	for index := range responses {
 		group.Go(func() { responses[index] = send(index) })

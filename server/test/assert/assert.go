@@ -1,4 +1,4 @@
-// Package assert holds the three checks that most tests end with.
+// Package assert holds the checks that most tests end with.
 package assert
 
 import (
@@ -8,6 +8,7 @@ import (
 	"github.com/google/go-cmp/cmp"
 	"github.com/google/go-cmp/cmp/cmpopts"
 
+	"kinme.app/server/internal/apperror"
 	"kinme.app/server/internal/clock"
 )
 
@@ -33,5 +34,13 @@ func Equal[T any](tb testing.TB, actual, expected T, options ...cmp.Option) {
 	options = append(options, cmpopts.EquateEmpty(), cmpopts.EquateComparable(clock.Date{}))
 	if diff := cmp.Diff(expected, actual, options...); diff != "" {
 		tb.Errorf("values differ (-expected +actual):\n%s", diff)
+	}
+}
+
+// FieldError fails the test unless actual is a refusal that names expectedField.
+func FieldError(tb testing.TB, actual error, expectedField string) {
+	tb.Helper()
+	if fieldError, ok := errors.AsType[*apperror.Error](actual); !ok || fieldError.Field != expectedField {
+		tb.Errorf("error = %v, expected a refusal of field %q", actual, expectedField)
 	}
 }

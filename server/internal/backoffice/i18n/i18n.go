@@ -1,4 +1,4 @@
-// Package i18n holds the back office's text, and formats values for its two languages.
+// Package i18n holds the back office's text in both languages.
 package i18n
 
 import (
@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"io/fs"
+	"time"
 
 	"golang.org/x/text/language"
 	"golang.org/x/text/message"
@@ -62,4 +63,18 @@ func loadMessages(directory locale.Language) map[string]string {
 		}
 	}
 	return messages
+}
+
+// FormatAge formats age in the largest unit of which it has at least two, or else in seconds.
+func FormatAge(age time.Duration) locale.Text {
+	switch {
+	case age >= 48*time.Hour:
+		return GetText("age.days", int(age.Hours()/24))
+	case age >= 2*time.Hour:
+		return GetText("age.hours", int(age.Hours()))
+	case age >= 2*time.Minute:
+		return GetText("age.minutes", int(age.Minutes()))
+	default:
+		return GetText("age.seconds", int(age.Seconds()))
+	}
 }

@@ -87,7 +87,7 @@
 {{end}}
 
 {{/* Takes a shuttle.Point. */}}
-{{define "point"}}{{template "bilingual" (getPointName .)}}{{end}}
+{{define "point"}}{{template "bilingual" .GetName}}{{end}}
 
 {{/* Takes a list of order.Order. */}}
 {{define "orderTable"}}

@@ -27,7 +27,6 @@ var (
 		catalogue.AreaEast: {Ja: "東伊豆", En: "East Izu"},
 		catalogue.AreaWide: {Ja: "伊豆全域", En: "All of Izu"},
 	}
-	japaneseWeekdays = []rune("日月火水木金土")
 )
 
 // RenderVerification renders the status of item at now, for staff who scan its QR code.
@@ -36,10 +35,10 @@ func RenderVerification(item ticket.Item, now time.Time) ([]byte, error) {
 	if item.Kind == ticket.KindPass {
 		content.addField("エリア", "Area", nameByAreaID[item.AreaID])
 		content.addField("乗り物", "Transport", describeModes(item.Modes))
-		content.addField("開始日", "First day", formatDate(item.FirstDate))
-		content.addField("最終日", "Last day", formatDate(item.LastDate))
+		content.addField("開始日", "First day", locale.FormatDate(item.FirstDate))
+		content.addField("最終日", "Last day", locale.FormatDate(item.LastDate))
 	} else {
-		content.addField("入場日", "Visit date", formatDate(item.FirstDate))
+		content.addField("入場日", "Visit date", locale.FormatDate(item.FirstDate))
 	}
 	if item.UsedAt != nil {
 		content.addField("使用日時", "Time of use", formatTime(*item.UsedAt))
@@ -73,13 +72,6 @@ func describeModes(modes []routing.Mode) locale.Text {
 		return locale.Text{Ja: "バスのみ", En: "Bus only"}
 	default:
 		return locale.Text{Ja: "電車・バス", En: "Train and bus"}
-	}
-}
-
-func formatDate(date clock.Date) locale.Text {
-	return locale.Text{
-		Ja: fmt.Sprintf("%s（%c）", date.Start().Format("1月2日"), japaneseWeekdays[date.Weekday()]),
-		En: date.Start().Format("Mon 2 Jan 2006"),
 	}
 }
 
