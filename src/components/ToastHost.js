@@ -1,8 +1,11 @@
 import { Toasts } from '@backpackapp-io/react-native-toast';
 
 import { colors } from '../styles/colors';
-import { radii } from '../styles/spacing';
+import { radii, sizes, spacing } from '../styles/spacing';
 import { latinFontByWeight } from '../styles/typography';
+
+// Toasts appear below a screen's header, and leave its title and buttons uncovered.
+const HEADER_INSETS = { top: sizes.touchTarget + spacing.small };
 
 const toastStyle = {
   pressable: {
@@ -21,5 +24,12 @@ const toastStyle = {
 
 /** Draws the messages sent with the toast library's `toast()`. */
 export function ToastHost() {
-  return <Toasts overrideDarkMode preventScreenReaderFromHiding defaultStyle={toastStyle} />;
+  return (
+    <Toasts
+      overrideDarkMode
+      preventScreenReaderFromHiding
+      extraInsets={HEADER_INSETS}
+      defaultStyle={toastStyle}
+    />
+  );
 }

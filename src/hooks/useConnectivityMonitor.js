@@ -1,6 +1,7 @@
 import { toast } from '@backpackapp-io/react-native-toast';
 import { focusManager, onlineManager, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { useConnectivity } from './useConnectivity';
 import { useIsForeground } from './useIsVisible';
@@ -9,8 +10,7 @@ import { useDependencies } from '../context/DependenciesContext';
 import { getServerTime } from '../services/timeService';
 import { toEpochMs } from '../utils/tokyoTime';
 
-// Narrow enough to leave the header's buttons uncovered.
-const CONNECTION_TOAST_OPTIONS = { id: 'connectionLost', width: 176, duration: 2_000 };
+const RECONNECTION_TOAST_OPTIONS = { id: 'reconnected', duration: 2_000 };
 
 /** Syncs the clock with the server. While offline, the same request probes for its return. */
 export function useConnectivityMonitor() {
@@ -18,7 +18,7 @@ export function useConnectivityMonitor() {
   const { isOffline } = useConnectivity();
   const isForeground = useIsForeground();
 
-  const { refetch: syncClock, data: lastServerTime } = useQuery({
+  const { refetch: syncClock } = useQuery({
     queryKey: ['serverTime'],
     queryFn: async () => {
       const { now } = await getServerTime(api);
@@ -28,7 +28,6 @@ export function useConnectivityMonitor() {
     staleTime: 0,
     refetchInterval: isOffline ? OFFLINE_PROBE_INTERVAL_MS : CLOCK_SYNC_INTERVAL_MS,
   });
-  const hasLostConnection = isOffline && lastServerTime !== undefined;
 
   useEffect(
     () =>
@@ -41,7 +40,18 @@ export function useConnectivityMonitor() {
 
   useEffect(() => focusManager.setFocused(isForeground), [isForeground]);
   useEffect(() => onlineManager.setOnline(!isOffline), [isOffline]);
-  useEffect(() => {
-    if (hasLostConnection) toast(i18n.t('offline.connectionLost'), CONNECTION_TOAST_OPTIONS);
-  }, [hasLostConnection, i18n]);
+  useEffect(
+    () =>
+      stores.connectivity.subscribe((state, previousState) => {
+        if (state.isOffline !== previousState.isOffline) announceConnectivity(state, i18n.t);
+      }),
+    [stores, i18n],
+  );
+}
+
+/** Going offline needs no toast, because each screen shows an OfflineBanner. */
+function announceConnectivity({ isOffline }, t) {
+  const message = t(isOffline ? 'offline.title' : 'offline.reconnected');
+  AccessibilityInfo.announceForAccessibility(message);
+  if (!isOffline) toast(message, RECONNECTION_TOAST_OPTIONS);
 }

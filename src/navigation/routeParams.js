@@ -8,11 +8,13 @@
  * @typedef {{ field: 'origin' | 'destination' | 'pickup' | 'dropoff' }} PlaceFieldParams
  */
 
+/** @typedef {{ segment?: 'passes' | 'shuttles' | 'past' }} TicketsParams */
+
 /**
  * The parameters of each screen that takes any.
  *
  * @typedef {object} RootStackParams
- * @property {{ screen: 'Plan' | 'Map' | 'Tickets' | 'Account', params?: object } | undefined} Tabs
+ * @property {{ screen: 'Plan' | 'Map' | 'Account' } | { screen: 'Tickets', params?: TicketsParams } | undefined} Tabs
  * @property {PlaceFieldParams} PlaceSearch
  * @property {PlaceFieldParams} ChooseOnMap
  * @property {{ itinerary: Schemas['Itinerary'], origin: SelectedPlace, destination: SelectedPlace, lastReturnItinerary?: Schemas['Itinerary'], attribution: Schemas['LocalizedText'] } | { savedTripId: string }} RouteDetail
@@ -21,7 +23,7 @@
  * @property {({ productId: string } | { poiId: string }) & { startDate?: string }} Checkout
  * @property {{ isForCheckout?: boolean } | undefined} PaymentProfile
  * @property {{ orderId: string }} PurchaseSuccess
- * @property {{ itemId: string }} TicketDisplay A pass's or an attraction ticket's id
+ * @property {{ itemId: string, isNewPurchase?: boolean }} TicketDisplay `itemId` is a pass's or an attraction ticket's id
  * @property {{ pickup?: SelectedPlace, dropoff?: SelectedPlace, passengers?: number, requestedTime?: string } | undefined} ShuttleBooking
  * @property {{ bookingId: string }} ShuttleBookingDetail
  * @property {{ returnLabel?: string, returnIcon?: string } | undefined} SignIn Goes back once signed in

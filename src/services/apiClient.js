@@ -57,7 +57,7 @@ export function createApiClient({
    *
    * @param {'get' | 'post' | 'put' | 'patch' | 'delete'} method
    * @param {keyof import('./schema').paths} path
-   * @param {{ params?: object, body?: object, signal?: AbortSignal, parseAs?: 'stream' }} [options]
+   * @param {{ params?: object, body?: object, signal?: AbortSignal }} [options]
    */
   async function sendRequest(method, path, options = {}) {
     const token = getToken();

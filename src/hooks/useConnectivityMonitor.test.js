@@ -1,0 +1,21 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { renderApp, setAirplaneMode } from '../../test/renderApp';
+
+test('going offline is announced to a screen reader', async () => {
+  const fixture = await renderApp();
+
+  await setAirplaneMode(fixture, true);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("You're offline");
+});
+
+test('reconnecting shows a toast', async () => {
+  const fixture = await renderApp();
+  await setAirplaneMode(fixture, true);
+
+  await setAirplaneMode(fixture, false);
+
+  expect(screen.getByText("You're back online")).toBeOnTheScreen();
+});
