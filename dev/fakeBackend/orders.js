@@ -47,7 +47,9 @@ function findRefusal({ state, user, body, nowMs }, offer) {
     return createErrorResponse(400, 'validation_failed', { field: 'startDate' });
   }
   if (!offer) return createErrorResponse(409, 'not_on_sale');
-  if (!isSoldForDate(offer, body.startDate)) return createErrorResponse(409, 'venue_closed');
+  if (!isSoldForDate(offer, body.startDate, nowMs)) {
+    return createErrorResponse(409, 'venue_closed');
+  }
   if (offer.priceJpy * body.quantity !== body.expectedTotalJpy) {
     return createErrorResponse(409, 'price_changed');
   }

@@ -17,8 +17,8 @@ export function listStartDates(nowMs) {
 }
 
 /** @param {Offer} offer */
-export function isSoldForDate({ poi }, date) {
-  return !poi || isOpenOnDate(poi, date);
+export function isSoldForDate(offer, date, nowMs) {
+  return !offer.poi || (isOpenOnDate(offer.poi, date) && !isAfterClosing(offer, date, nowMs));
 }
 
 /**
@@ -33,7 +33,8 @@ export function createCheckoutSchema(offer, getNowMs) {
     startDate: z.string().check(
       z.refine((date) => date >= getTokyoDate(getNowMs()), 'checkout.datePassed'),
       z.refine((date) => date <= listStartDates(getNowMs()).pop(), 'checkout.dateTooFar'),
-      z.refine((date) => isSoldForDate(offer, date), 'errors.venue_closed'),
+      z.refine((date) => !isAfterClosing(offer, date, getNowMs()), 'checkout.closedForToday'),
+      z.refine((date) => isSoldForDate(offer, date, getNowMs()), 'errors.venue_closed'),
     ),
     quantity: z.int().check(z.minimum(MIN_QUANTITY), z.maximum(MAX_QUANTITY)),
   });
@@ -42,9 +43,7 @@ export function createCheckoutSchema(offer, getNowMs) {
 /** Returns today, unless the venue is closed for the rest of it. */
 export function getDefaultStartDate(offer, nowMs) {
   const today = getTokyoDate(nowMs);
-  const closingTime = getClosingTime(offer, today);
-  const hasClosed = closingTime !== undefined && getTokyoTimeOfDay(nowMs) >= closingTime;
-  if (isSoldForDate(offer, today) && !hasClosed) return today;
+  if (isSoldForDate(offer, today, nowMs)) return today;
   return findNextSoldDate(offer, nowMs) ?? today;
 }
 
@@ -84,6 +83,13 @@ function getClosingTime({ poi }, date) {
   return poi && listOpeningPeriods(poi, date).pop()?.closes;
 }
 
+/** Returns true if `date` is today and the venue's last opening period has ended. */
+function isAfterClosing(offer, date, nowMs) {
+  if (date !== getTokyoDate(nowMs)) return false;
+  const closingTime = getClosingTime(offer, date);
+  return closingTime !== undefined && getTokyoTimeOfDay(nowMs) >= closingTime;
+}
+
 function isClosedWithinHour(closingTime, nowMs) {
   const laterMs = nowMs + HOUR_MS;
   return getTokyoDate(laterMs) > getTokyoDate(nowMs) || getTokyoTimeOfDay(laterMs) >= closingTime;
@@ -92,5 +98,5 @@ function isClosedWithinHour(closingTime, nowMs) {
 function findNextSoldDate(offer, nowMs) {
   return listStartDates(nowMs)
     .slice(1)
-    .find((date) => isSoldForDate(offer, date));
+    .find((date) => isSoldForDate(offer, date, nowMs));
 }

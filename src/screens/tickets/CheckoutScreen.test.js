@@ -204,6 +204,24 @@ describe('attraction tickets', () => {
     expect(screen.getByRole('radio', { name: 'Thu 6 May' })).toBeDisabled();
   });
 
+  test('today cannot be chosen after closing time', async () => {
+    jest.setSystemTime(Date.parse('2027-05-03T16:30:00+09:00'));
+
+    await renderTicketCheckout();
+
+    expect(screen.getByRole('radio', { name: 'Today' })).toBeDisabled();
+  });
+
+  test('closing time blocks Pay on a form that is already open', async () => {
+    jest.setSystemTime(Date.parse('2027-05-03T16:29:30+09:00'));
+    await renderTicketCheckout();
+
+    await advanceTime(40_000);
+
+    expect(screen.getByText(/^The venue has closed for today/)).toBeOnTheScreen();
+    expect(getPayButton()).toBeDisabled();
+  });
+
   test('tickets are bought for the chosen date', async () => {
     const { backend } = await renderTicketCheckout();
     await pressControl('radio', 'Tomorrow');

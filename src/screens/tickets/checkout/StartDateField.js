@@ -10,7 +10,7 @@ export function StartDateField({ offer, startDate, nowMs, errorKey, onChange }) 
   const { t, formatDate } = useLocale();
   const label = t(`checkout.dateLabel.${offer.kind}`);
   const dates = listStartDates(nowMs);
-  const isClosed = (date) => !isSoldForDate(offer, date);
+  const isClosed = (date) => !isSoldForDate(offer, date, nowMs);
 
   return (
     <>

@@ -8,7 +8,6 @@ import {
   getDefaultStartDate,
   MIN_QUANTITY,
 } from '../../../utils/checkoutRules';
-import { getTokyoDate } from '../../../utils/tokyoTime';
 
 /** The start date and quantity. A date that becomes invalid gets an error and is never shifted. */
 export function useCheckoutForm(offer, requestedDate, nowMs) {
@@ -24,10 +23,10 @@ export function useCheckoutForm(offer, requestedDate, nowMs) {
   const startDate = useController({ control, name: 'startDate' });
   const quantity = useController({ control, name: 'quantity' });
 
-  const today = getTokyoDate(nowMs);
+  // Midnight or the venue's closing time can pass while the form is open.
   useEffect(() => {
     trigger('startDate');
-  }, [trigger, today, offer]);
+  }, [trigger, nowMs, offer]);
 
   return {
     startDate: startDate.field.value,
