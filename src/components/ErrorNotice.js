@@ -1,10 +1,19 @@
 import { Notice } from './Notice';
 import { useLocale } from '../context/useLocale';
-import { getErrorMessage } from '../utils/apiError';
+import { getErrorMessage, getRateLimitEndMs } from '../utils/apiError';
+import { formatTime, getTokyoDate } from '../utils/tokyoTime';
 
 /** Shows a failed action's error in place, or nothing without one. */
 export function ErrorNotice({ error, ...noticeProps }) {
-  const { t } = useLocale();
+  const { t, formatDate } = useLocale();
   if (!error) return null;
-  return <Notice tone="danger" title={getErrorMessage(error, t)} {...noticeProps} />;
+
+  const rateLimitEndMs = getRateLimitEndMs(error);
+  const title = rateLimitEndMs
+    ? t('common.rateLimitedUntil', {
+        date: formatDate(getTokyoDate(rateLimitEndMs), 'short'),
+        time: formatTime(rateLimitEndMs),
+      })
+    : getErrorMessage(error, t);
+  return <Notice tone="danger" title={title} {...noticeProps} />;
 }

@@ -5,11 +5,18 @@ import { useDependencies } from '../context/DependenciesContext';
 import { useLocale } from '../context/useLocale';
 import { requestSignInCode, verifySignInCode } from '../services/authService';
 
-/** A mutation that mails a code to an email address. */
+/** A mutation that mails a code to an email address, and resolves to the SentCode. */
 export function useRequestCode() {
-  const { api } = useDependencies();
+  const { api, stores } = useDependencies();
   const { language } = useLocale();
-  return useMutation({ mutationFn: (email) => requestSignInCode(api, { email, language }) });
+
+  return useMutation({
+    async mutationFn(email) {
+      await requestSignInCode(api, { email, language });
+      return { email, sentAtMs: stores.clock.getState().getNowMs() };
+    },
+    onSuccess: stores.session.getState().setSentCode,
+  });
 }
 
 /** A mutation that exchanges `{ email, code }` for a session, and resolves to its user. */

@@ -15,12 +15,22 @@ export function createSessionStore(storage, secureStorage) {
   const writeToken = (token) => secureStorage.setItem(TOKEN_KEY, token).catch(warnOfFailure);
   const deleteToken = () => secureStorage.removeItem(TOKEN_KEY).catch(warnOfFailure);
 
-  const options = { storage, name: 'session', version: 1, partialize: ({ user }) => ({ user }) };
-  return createPersistedStore(options, (set, get) => ({
+  const partialize = ({ user, sentCode }) => ({ user, sentCode });
+  return createPersistedStore({ storage, name: 'session', version: 1, partialize }, (set, get) => ({
     /** @type {Schemas['User'] | null} */
     user: null,
     /** @type {string | null} */
     token: null,
+    /**
+     * Persisted, because the system can end the app while the visitor reads their mail.
+     *
+     * @type {import('../utils/sentCode').SentCode | null}
+     */
+    sentCode: null,
+
+    setSentCode(sentCode) {
+      set({ sentCode });
+    },
 
     async restoreToken() {
       // The iOS keychain survives an uninstall, so a token without a user is an earlier install's.
@@ -31,7 +41,7 @@ export function createSessionStore(storage, secureStorage) {
     /** @param {Schemas['Session']} session */
     async startSession({ token, user }) {
       await writeToken(token);
-      set({ token, user });
+      set({ token, user, sentCode: null });
     },
 
     /** Ignores a late response about a user who has since signed out. */

@@ -1,3 +1,5 @@
+import { MINUTE_MS, toEpochMs } from './tokyoTime';
+
 /** @typedef {import('../services/schema').components['schemas']['Error']} ErrorBody */
 
 /** A server's refusal, or one of the client's own codes: `offline` and `timeout`. */
@@ -27,4 +29,10 @@ export function getErrorMessage(error, t) {
   if (!(error instanceof ApiError)) return t('errors.unexpected');
   const translation = t(`errors.${error.code}`, { defaultValue: '' });
   return translation || error.message;
+}
+
+/** Returns the first whole minute after a rate limit ends, or undefined for any other error. */
+export function getRateLimitEndMs({ code, retryAt }) {
+  if (code !== 'rate_limited' || !retryAt) return undefined;
+  return Math.ceil(toEpochMs(retryAt) / MINUTE_MS) * MINUTE_MS;
 }

@@ -7,10 +7,10 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScreenContent } from '../../components/ScreenContent';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { CODE_RESEND_DELAY_MS } from '../../config/accountLimits';
 import { useLocale } from '../../context/useLocale';
 import { useSession } from '../../hooks/useSession';
-import { useClockStore } from '../../hooks/useStores';
+import { useClockStore, useSessionStore } from '../../hooks/useStores';
+import { canEnterCode } from '../../utils/sentCode';
 import { OfflineBanner } from '../shared/OfflineBanner';
 import { CodeStep } from './signIn/CodeStep';
 import { EmailStep } from './signIn/EmailStep';
@@ -21,12 +21,14 @@ export function SignInScreen({ navigation, route }) {
   const { t } = useLocale();
   const { user } = useSession();
   const getNowMs = useClockStore((state) => state.getNowMs);
-  const [step, setStep] = useState('email');
-  const [sentCode, setSentCode] = useState(null);
+  const storedSentCode = useSessionStore((state) => state.sentCode);
+  // A copy, because the new session clears the stored value while CodeStep is still mounted.
+  const [sentCode, setSentCode] = useState(storedSentCode);
+  const [step, setStep] = useState(() => (canEnterCode(sentCode, getNowMs()) ? 'code' : 'email'));
   const { returnLabel, returnIcon = 'ticket' } = route.params ?? {};
 
-  function handleCodeSent(email) {
-    setSentCode({ email, resendAtMs: getNowMs() + CODE_RESEND_DELAY_MS });
+  function handleCodeSent(newSentCode) {
+    setSentCode(newSentCode);
     setStep('code');
   }
 
@@ -43,14 +45,14 @@ export function SignInScreen({ navigation, route }) {
         {step === 'email' && (
           <EmailStep
             initialEmail={sentCode?.email ?? user?.email ?? ''}
-            sentEmail={sentCode?.email}
+            hasValidCode={(email) => canEnterCode(sentCode, getNowMs()) && email === sentCode.email}
             onCodeSent={handleCodeSent}
             onCodeAlreadySent={() => setStep('code')}
           />
         )}
         {step === 'code' && (
           <CodeStep
-            {...sentCode}
+            sentCode={sentCode}
             onCodeSent={handleCodeSent}
             onChangeEmail={() => setStep('email')}
             onVerified={handleVerified}

@@ -10,6 +10,7 @@ import {
   restartApp,
 } from '../../../test/renderApp';
 import { advanceTime, enterText, pressButton, pressTab } from '../../../test/userActions';
+import { CODE_LIFETIME_MS } from '../../config/accountLimits';
 
 const EMAIL = 'traveller@example.com';
 
@@ -78,6 +79,39 @@ test('a new code can be sent after 60 s', async () => {
   await advanceTime(61_000);
 
   await pressButton('Send a new code');
+
+  expect(backend.listRequests('POST /auth/code')).toHaveLength(2);
+});
+
+test('a rate limit says when it ends, rounded up to the minute', async () => {
+  const fixture = createFixture();
+  fixture.backend.overrideRoute('POST /auth/code', () =>
+    createErrorResponse(429, 'rate_limited', { retryAt: '2027-05-02T10:14:20+09:00' }),
+  );
+
+  await submitEmail(EMAIL, fixture);
+
+  expect(screen.getByText(/Try again from 2 May, 10:15 Japan time/)).toBeOnTheScreen();
+});
+
+test('a code that was requested before a restart can be entered', async () => {
+  const fixture = await submitEmail(EMAIL);
+  await restartApp(fixture);
+  await pressTab('Account');
+  await pressButton(/^Sign in/);
+
+  await enterText('6-digit code', fixture.backend.state.mailedCodeByEmail[EMAIL]);
+
+  expect(screen.getByText("What's your name?")).toBeOnTheScreen();
+});
+
+test('the same address gets a new code once the first has expired', async () => {
+  const { backend } = await submitEmail(EMAIL);
+  await pressButton('Back');
+  jest.setSystemTime(Date.now() + CODE_LIFETIME_MS);
+  await pressButton(/^Sign in/);
+
+  await pressButton('Send code');
 
   expect(backend.listRequests('POST /auth/code')).toHaveLength(2);
 });

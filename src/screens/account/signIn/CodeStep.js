@@ -12,10 +12,12 @@ import { useLocale } from '../../../context/useLocale';
 import { useServerClock } from '../../../hooks/useServerClock';
 import { useRequestCode, useVerifyCode } from '../../../hooks/useSignIn';
 import { colors } from '../../../styles/colors';
+import { getResendDelayMs } from '../../../utils/sentCode';
 import { SECOND_MS } from '../../../utils/tokyoTime';
 
-export function CodeStep({ email, resendAtMs, onCodeSent, onChangeEmail, onVerified }) {
+export function CodeStep({ sentCode, onCodeSent, onChangeEmail, onVerified }) {
   const { t } = useLocale();
+  const { email } = sentCode;
   const [code, setCode] = useState('');
   const verification = useVerifyCode();
   const codeRequest = useRequestCode();
@@ -33,7 +35,7 @@ export function CodeStep({ email, resendAtMs, onCodeSent, onChangeEmail, onVerif
 
   function resendCode() {
     handleCodeChange('');
-    codeRequest.mutate(email, { onSuccess: () => onCodeSent(email) });
+    codeRequest.mutate(email, { onSuccess: onCodeSent });
   }
 
   return (
@@ -50,11 +52,7 @@ export function CodeStep({ email, resendAtMs, onCodeSent, onChangeEmail, onVerif
         onPress={() => submitCode(code)}
       />
       <View>
-        <ResendButton
-          resendAtMs={resendAtMs}
-          isSending={codeRequest.isPending}
-          onPress={resendCode}
-        />
+        <ResendButton sentCode={sentCode} isSending={codeRequest.isPending} onPress={resendCode} />
         <TextButton
           label={t('signIn.changeEmail')}
           color={colors.foregroundSecondary}
@@ -65,9 +63,10 @@ export function CodeStep({ email, resendAtMs, onCodeSent, onChangeEmail, onVerif
   );
 }
 
-function ResendButton({ resendAtMs, isSending, onPress }) {
+function ResendButton({ sentCode, isSending, onPress }) {
   const { t } = useLocale();
-  const remainingSec = Math.floor((resendAtMs - useServerClock(SECOND_MS)) / SECOND_MS);
+  const nowMs = useServerClock(SECOND_MS);
+  const remainingSec = Math.floor(getResendDelayMs(sentCode, nowMs) / SECOND_MS);
   const isWaiting = remainingSec >= 0;
   return (
     <TextButton

@@ -12,8 +12,8 @@ import { useConnectivity } from '../../../hooks/useConnectivity';
 import { useRequestCode } from '../../../hooks/useSignIn';
 import { emailFormSchema } from '../../../utils/accountSchemas';
 
-/** Submitting `sentEmail` again sends no second code, which the server would refuse for 60 s. */
-export function EmailStep({ initialEmail, sentEmail, onCodeSent, onCodeAlreadySent }) {
+/** An address that `hasValidCode` gets no second code, which the server would refuse for 60 s. */
+export function EmailStep({ initialEmail, hasValidCode, onCodeSent, onCodeAlreadySent }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const { isOffline } = useConnectivity();
@@ -24,9 +24,8 @@ export function EmailStep({ initialEmail, sentEmail, onCodeSent, onCodeAlreadySe
   });
 
   const submitEmail = handleSubmit(({ email }) => {
-    if (email === sentEmail) onCodeAlreadySent();
-    else if (!codeRequest.isPending)
-      codeRequest.mutate(email, { onSuccess: () => onCodeSent(email) });
+    if (hasValidCode(email)) onCodeAlreadySent();
+    else if (!codeRequest.isPending) codeRequest.mutate(email, { onSuccess: onCodeSent });
   });
 
   return (
