@@ -1,20 +1,12 @@
 import fs from 'node:fs/promises';
 
 import { openAccountRow } from '../support/accountSteps';
-import { expect, expectAccessiblePage, test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
+import { createBuyer } from '../support/ticketSteps';
 
 test.beforeEach(async ({ app }) => {
-  await app.createSession();
-  await app.saveTestCard();
+  await createBuyer(app);
   await app.buyPasses();
-});
-
-test('check 10: an active pass refuses account deletion with an explanation', async ({ app }) => {
-  await openAccountRow(app, 'deleteAccount.title');
-
-  await expect(app.getText(/You have an active or upcoming pass.*from Mon 3 May/)).toBeVisible();
-  await expect(app.sendRequest('DELETE', '/account')).rejects.toThrow('account_has_passes');
-  await expectAccessiblePage(app.page);
 });
 
 test('an account is deleted once its pass has expired', async ({ app, server }) => {

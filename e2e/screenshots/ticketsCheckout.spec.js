@@ -72,6 +72,32 @@ test.describe('with a saved card', () => {
     await capture('tickets-checking');
   });
 
+  test('Checkout while its card loads', async ({ app, capture }) => {
+    await app.stallRequests(/^\/payment-profile$/);
+    await openCheckout(app);
+    await capture('checkout-loading');
+  });
+
+  test('Checkout whose card failed to load', async ({ app, capture }) => {
+    await app.failRequests(/^\/payment-profile$/);
+    await openCheckout(app);
+    await app.getButton(app.t('checkout.cardLoadFailed')).waitFor();
+    await capture('checkout-error');
+  });
+
+  test('Checkout after a price change', async ({ app, capture }) => {
+    const catalogue = await app.sendRequest('GET', '/catalogue');
+    const products = catalogue.products.map((product) => ({ ...product, priceJpy: 4000 }));
+    await app.routeRequests(/^\/catalogue$/, (route) =>
+      route.fulfill({ json: { ...catalogue, products } }),
+    );
+    await openCheckout(app);
+    await app.page.unrouteAll();
+    await getPayButton(app).click();
+    await app.getButton(app.t('checkout.pay', { amount: '¥4,300' })).waitFor();
+    await capture('checkout-price-changed');
+  });
+
   test('Checkout for a withdrawn pass', async ({ app, capture }) => {
     await openCheckout(app);
     const refusal = { status: 409, json: { code: 'not_on_sale', reason: 'injected refusal' } };

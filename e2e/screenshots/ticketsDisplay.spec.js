@@ -32,6 +32,17 @@ test('an upcoming pass and its refund @content', async ({ app, capture }) => {
   await capture('ticket-display-refunded');
 });
 
+test('a refund that the gateway has not confirmed', async ({ app, capture }) => {
+  const order = await app.buyPasses({ startDate: '2027-05-15' });
+  await openOrder(app, order);
+  const pass = { ...order.passes[0], status: 'refunded' };
+  await app.routeRequests(/refund$/, (route) => route.fulfill({ status: 202, json: { pass } }));
+  await app.pressButton(app.t('refund.start'));
+  await app.pressButton('¥');
+  await app.getText(app.t('refund.pending.message')).waitFor();
+  await capture('ticket-display-refund-pending');
+});
+
 test('a refund with an unknown outcome', async ({ app, capture }) => {
   await openOrder(app, await buyTickets(app, { startDate: '2027-05-02', quantity: 2 }));
   await app.failRequests(/refund$/);

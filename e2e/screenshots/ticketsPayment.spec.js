@@ -7,7 +7,7 @@ const PROFILE_PATH = /^\/payment-profile$/;
 test.beforeEach(({ app }) => app.createSession());
 
 test('Payment Profile @content', async ({ app, capture }) => {
-  await openAccountRow(app, 'account.payment');
+  await openAccountRow(app, 'paymentProfile.title');
   await capture('payment-profile-empty');
   await app.pressButton(app.t('paymentProfile.add'));
   await getCardForm(app).waitFor();
@@ -30,7 +30,7 @@ test('Payment Profile with an expired card', async ({ app, capture }) => {
 
 test('Payment Profile, offline', async ({ app, capture }) => {
   await app.saveTestCard();
-  await openAccountRow(app, 'account.payment');
+  await openAccountRow(app, 'paymentProfile.title');
   await app.getButton(app.t('paymentProfile.replace')).waitFor();
   await loseConnection(app);
   await capture('payment-profile-offline');
@@ -38,10 +38,10 @@ test('Payment Profile, offline', async ({ app, capture }) => {
 
 test('Payment Profile when the card does not load', async ({ app, capture }) => {
   await app.stallRequests(PROFILE_PATH);
-  await openAccountRow(app, 'account.payment');
+  await openAccountRow(app, 'paymentProfile.title');
   await capture('payment-profile-loading');
   await app.failRequests(PROFILE_PATH);
-  await openAccountRow(app, 'account.payment');
+  await openAccountRow(app, 'paymentProfile.title');
   await capture('payment-profile-error');
   await app.page.unrouteAll();
   await app.sendRequest('DELETE', '/auth/session');
@@ -50,7 +50,7 @@ test('Payment Profile when the card does not load', async ({ app, capture }) => 
 });
 
 test('Payment Profile when the form does not load', async ({ app, capture }) => {
-  await openAccountRow(app, 'account.payment');
+  await openAccountRow(app, 'paymentProfile.title');
   await app.stallRequests(/^\/dev\//);
   await app.pressButton(app.t('paymentProfile.add'));
   await app.getText(app.t('paymentProfile.formFailedTitle')).waitFor({ timeout: 40_000 });
