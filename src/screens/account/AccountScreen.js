@@ -35,7 +35,7 @@ export function AccountScreen({ navigation }) {
             {isSignedIn && (
               <ListRow
                 icon="card"
-                title={t('account.payment')}
+                title={t('paymentProfile.title')}
                 value={card && `${card.cardBrand} ${card.last4}`}
                 onPress={() => navigation.navigate('PaymentProfile')}
               />

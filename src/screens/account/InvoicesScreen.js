@@ -42,7 +42,7 @@ export function InvoicesScreen({ navigation }) {
         title={t('invoices.emptyTitle')}
         message={t('invoices.emptyMessage')}
         action={{
-          label: t('invoices.browsePasses'),
+          label: t('ticketList.browsePasses'),
           onPress: () => navigation.navigate('PassCatalogue'),
         }}
       />

@@ -89,7 +89,7 @@ function PointRow({ field, point, detail }) {
     <ListRow
       icon={icon}
       iconColor={color}
-      overline={joinParts(t(`shuttle.${field}`), detail || getSignName(name))}
+      overline={joinParts(t(`shuttle.${field}`), detail, getSignName(name))}
       title={localize(name)}
     />
   );

@@ -23,6 +23,7 @@ import { useSession } from '../../hooks/useSession';
 import { useCreateShuttleBooking } from '../../hooks/useShuttleBookings';
 import { colors } from '../../styles/colors';
 import { radii } from '../../styles/spacing';
+import { joinLabelParts, joinParts } from '../../utils/joinParts';
 import {
   createInitialSchedule,
   createShuttleFormSchema,
@@ -136,16 +137,19 @@ export function ShuttleForm({
 }
 
 function PlaceRow({ field, place, isInvalid }) {
-  const { t, localize } = useLocale();
+  const { t, localize, getSignName } = useLocale();
   const navigation = useNavigation();
   const { icon, color } = pointAppearances[field];
+  const label = t(`shuttle.${field}`);
+  const title = place ? localize(place.name) : t('shuttle.choosePlace');
 
   return (
     <ListRow
       icon={isInvalid ? 'alert-circle' : icon}
       iconColor={isInvalid ? colors.danger : color}
-      overline={t(`shuttle.${field}`)}
-      title={place ? localize(place.name) : t('shuttle.choosePlace')}
+      aria-label={joinLabelParts(label, title)}
+      overline={joinParts(label, place && getSignName(place.name))}
+      title={title}
       titleColor={place ? colors.foreground : colors.foregroundTertiary}
       onPress={() => navigation.navigate('PlaceSearch', { field })}
     />

@@ -75,8 +75,8 @@ export function PurchaseSuccessScreen({ navigation, route }) {
             {invoice && (
               <ListRow
                 icon="receipt"
-                title={t('purchase.invoice')}
-                subtitle={t('purchase.invoiceNumber', { number: invoice.number })}
+                title={t('invoices.kinds.invoice')}
+                subtitle={t('invoices.number', { number: invoice.number })}
                 onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })}
               />
             )}

@@ -17,7 +17,7 @@ export function PriceSummary({ offer, quantity }) {
         label={t('checkout.line', { quantity, name: localize(offer.name) })}
         amountJpy={totalJpy}
       />
-      <AmountRow label={t('checkout.tax')} amountJpy={getIncludedTaxJpy(totalJpy)} />
+      <AmountRow label={t('invoices.includedTax')} amountJpy={getIncludedTaxJpy(totalJpy)} />
       <Divider bold />
       <AmountRow isTotal label={t('checkout.total')} amountJpy={totalJpy} />
     </Card>

@@ -22,7 +22,7 @@ export function SaleTerms({ offer, startDate, nowMs }) {
     <View>
       <Caption>{t(`checkout.terms.${offer.kind}`, { refundTerms })}</Caption>
       <TextButton
-        label={t('checkout.termsLink')}
+        label={t('legal.commerceNotice')}
         onPress={() => navigation.navigate('LegalText', { document: 'commerceNotice' })}
         style={styles.link}
       />
