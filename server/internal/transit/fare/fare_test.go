@@ -35,7 +35,10 @@ func TestFindFareFromAThroughBToC(t *testing.T) {
 		"invalid price is unknown":              {[]string{"F,-1,JPY", "G,900,JPY"}, []string{"F,,ZA,ZC", "G,R1"}, nil},
 		"fare with an invalid rule is not flat": {[]string{"F,200,JPY"}, []string{"F,missing"}, nil},
 		"all contained zones match":             {[]string{"F,200,JPY"}, []string{"F,,,,ZC", "F,,,,ZA", "F,,,,ZB"}, new(200)},
-		"ride beyond the zones is unknown":      {[]string{"F,200,JPY"}, []string{"F,,,,ZA", "F,,,,ZC"}, nil},
+		"zones of another rule do not restrict": {
+			[]string{"F,200,JPY"}, []string{"F,,ZA,ZC", "F,,,,ZA", "F,,,,ZD"}, new(200),
+		},
+		"ride beyond the zones is unknown": {[]string{"F,200,JPY"}, []string{"F,,,,ZA", "F,,,,ZC"}, nil},
 		"ride through fewer zones is unknown": {
 			[]string{"F,200,JPY"}, []string{"F,,,,ZA", "F,,,,ZB", "F,,,,ZC", "F,,,,ZD"}, nil,
 		},

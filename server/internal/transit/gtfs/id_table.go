@@ -19,12 +19,21 @@ func newIDTable[Index ~int32](fileName string) idTable[Index] {
 	return idTable[Index]{fileName: fileName, entries: map[string]*idEntry{}}
 }
 
-func (t *idTable[Index]) setIndex(id string, index Index) {
-	entry := &idEntry{id: id, index: int32(index)}
+// findOrCreateEntry gives a new entry the index None.
+func (t *idTable[Index]) findOrCreateEntry(id string) *idEntry {
+	if entry := t.entries[id]; entry != nil {
+		return entry
+	}
+	entry := &idEntry{id: id, index: None}
 	if t.lastEntry != nil {
 		t.lastEntry.successor = entry
 	}
 	t.entries[id], t.lastEntry = entry, entry
+	return entry
+}
+
+func (t *idTable[Index]) setIndex(id string, index Index) {
+	t.findOrCreateEntry(id).index = int32(index)
 }
 
 // getIndex returns None for an id that is not defined, and for that of a row that was left out.
@@ -37,16 +46,13 @@ func (t *idTable[Index]) getIndex(id string) (index Index, isDefined bool) {
 
 // defineID registers the current row's id, and returns it. Call it after validating the row.
 func (t *idTable[Index]) defineID(rows *table, field column, index int) string {
-	id := rows.parseText(field)
-	if existing, _ := t.getIndex(id); existing != None {
+	entry := t.findOrCreateEntry(rows.parseText(field))
+	if entry.index != None {
 		rows.rejectValue(field, "is a duplicate")
-		return id
+	} else if rows.isRowValid {
+		entry.index = int32(index)
 	}
-	if !rows.isRowValid {
-		index = None
-	}
-	t.setIndex(id, Index(index))
-	return id
+	return entry.id
 }
 
 // resolveID returns the index of the id in field, or None if it is blank. It rejects the row of an

@@ -11,8 +11,6 @@ import (
 	"golang.org/x/text/transform"
 )
 
-const readBufferBytes = 64 << 10
-
 // recordReader splits a CSV file into records. It finds each record's end itself, where
 // encoding/csv would let an unclosed quote consume the rest of the file.
 type recordReader struct {
@@ -29,7 +27,7 @@ type recordReader struct {
 }
 
 func newRecordReader(input io.Reader) recordReader {
-	decoded := transform.NewReader(bufio.NewReaderSize(input, readBufferBytes), unicode.BOMOverride(transform.Nop))
+	decoded := transform.NewReader(input, unicode.BOMOverride(transform.Nop))
 	lines := bufio.NewReaderSize(decoded, MaxRowBytes)
 	return recordReader{input: lines, record: record{separator: ','}, nextLineNumber: 1}
 }
