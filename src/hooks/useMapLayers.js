@@ -2,31 +2,25 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { usePois } from './usePois';
+import { useStops } from './useStops';
 import { useSettingsStore } from './useStores';
 import { useDependencies } from '../context/DependenciesContext';
 import { listMobilityStations } from '../services/mobilityStationService';
-import { listStops } from '../services/stopService';
 import { createClusterIndex } from '../utils/mapClusters';
 import { groupMapItems, layerByItemKind } from '../utils/mapItems';
 import { HOUR_MS } from '../utils/tokyoTime';
-
-// Stops and stations rarely move, and a large feed's stops are a large download.
-const LAYER_QUERY_OPTIONS = { staleTime: HOUR_MS, meta: { persist: true } };
 
 /** The items of the layers that are switched on, by kind and with a cluster index for each kind. */
 export function useMapLayers() {
   const { api } = useDependencies();
   const enabledLayers = useSettingsStore((state) => state.mapLayers);
   const poisQuery = usePois();
-  const stopsQuery = useQuery({
-    ...LAYER_QUERY_OPTIONS,
-    queryKey: ['stops'],
-    queryFn: () => listStops(api),
-  });
+  const stopsQuery = useStops();
   const stationsQuery = useQuery({
-    ...LAYER_QUERY_OPTIONS,
     queryKey: ['mobilityStations'],
     queryFn: () => listMobilityStations(api),
+    staleTime: HOUR_MS,
+    meta: { persist: true },
   });
 
   const pois = poisQuery.data;

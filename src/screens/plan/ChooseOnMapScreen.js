@@ -11,6 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
+import { StatusBarScrim } from '../../components/StatusBarScrim';
 import { REGION_BOUNDS } from '../../config/region';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useLocale } from '../../context/useLocale';
@@ -22,7 +23,6 @@ import { radii, spacing } from '../../styles/spacing';
 import { getBounds } from '../../utils/geo';
 import { MAX_FIT_ZOOM } from '../../utils/mapCamera';
 import { getZonePositions, isInsideZone } from '../../utils/shuttleZone';
-import { StatusBarScrim } from '../map/StatusBarScrim';
 
 /** The visitor moves the map under a fixed pin. A shuttle's points must be inside its zone. */
 export function ChooseOnMapScreen({ route }) {

@@ -1,13 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { DepartureRows } from './DepartureRows';
-import { Caption } from '../../../components/Caption';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { useLocale } from '../../../context/useLocale';
 import { useConnectivity } from '../../../hooks/useConnectivity';
-import { colors } from '../../../styles/colors';
 import { spacing } from '../../../styles/spacing';
 import { getDepartureDate, getExpectedTimeMs } from '../../../utils/departures';
 import { groupBy } from '../../../utils/groupBy';
@@ -15,10 +13,11 @@ import { joinParts } from '../../../utils/joinParts';
 import { countDaysBetween, getTokyoDate, isPhoneOnTokyoTime } from '../../../utils/tokyoTime';
 import { AlertNotices } from '../../shared/AlertNotices';
 import { OfflineBanner } from '../../shared/OfflineBanner';
+import { TimetableAttribution } from '../../shared/TimetableAttribution';
 
 /** @param {ReturnType<typeof import('../../../hooks/useDepartures').useDepartures>} props */
 export function DepartureList({ query, departures, isLive, nowMs }) {
-  const { t, localize, formatDate } = useLocale();
+  const { t, formatDate } = useLocale();
   const { isOffline } = useConnectivity();
   const alertIds = [query.data, ...departures].flatMap((subject) => subject.alertIds);
   const noticePeriod = { start: nowMs, end: Math.max(nowMs, ...departures.map(getExpectedTimeMs)) };
@@ -47,7 +46,7 @@ export function DepartureList({ query, departures, isLive, nowMs }) {
       {departures.length === 0 && (
         <EmptyState icon="time" title={t(`${emptyKey}.title`)} message={t(`${emptyKey}.message`)} />
       )}
-      <Caption color={colors.foregroundTertiary}>{localize(query.data.attribution)}</Caption>
+      <TimetableAttribution attribution={query.data.attribution} />
     </>
   );
 }

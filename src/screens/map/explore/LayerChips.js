@@ -1,10 +1,10 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
+import { ChipStrip } from '../../../components/ChipStrip';
 import { useLocale } from '../../../context/useLocale';
 import { useSettingsStore } from '../../../hooks/useStores';
 import { mapLayerAppearances } from '../../../styles/mapAppearances';
-import { spacing } from '../../../styles/spacing';
 
 export function LayerChips() {
   const { t } = useLocale();
@@ -12,12 +12,7 @@ export function LayerChips() {
   const toggleMapLayer = useSettingsStore((state) => state.toggleMapLayer);
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.content}
-    >
+    <ChipStrip style={styles.strip}>
       {Object.entries(mapLayerAppearances).map(([layer, { icon, color }]) => (
         <Chip
           key={layer}
@@ -29,11 +24,11 @@ export function LayerChips() {
           onPress={() => toggleMapLayer(layer)}
         />
       ))}
-    </ScrollView>
+    </ChipStrip>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: spacing.small, paddingHorizontal: spacing.screen },
+  // Its parents have no side padding for the strip to extend into.
+  strip: { marginHorizontal: 0 },
 });

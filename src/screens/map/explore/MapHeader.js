@@ -4,11 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LayerChips } from './LayerChips';
 import { LayerStatus } from './LayerStatus';
 import { Notice } from '../../../components/Notice';
+import { StatusBarScrim } from '../../../components/StatusBarScrim';
 import { useDependencies } from '../../../context/DependenciesContext';
 import { useLocale } from '../../../context/useLocale';
 import { colors } from '../../../styles/colors';
 import { sizes, spacing } from '../../../styles/spacing';
-import { StatusBarScrim } from '../StatusBarScrim';
 
 /** The height of the chips. The notices under them come and go without moving the map. */
 export const MAP_HEADER_HEIGHT = spacing.small + sizes.touchTarget;

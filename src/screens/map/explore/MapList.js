@@ -6,7 +6,6 @@ import { LayerChips } from './LayerChips';
 import { LayerStatus } from './LayerStatus';
 import { MapListRow } from './MapListRow';
 import { useAndroidBackButton } from './useAndroidBackButton';
-import { Caption } from '../../../components/Caption';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { IconButton } from '../../../components/IconButton';
@@ -18,10 +17,11 @@ import { useLocale } from '../../../context/useLocale';
 import { spacing } from '../../../styles/spacing';
 import { joinParts } from '../../../utils/joinParts';
 import { sortByDistance } from '../../../utils/mapItems';
+import { TimetableAttribution } from '../../shared/TimetableAttribution';
 
 /** The map's items as a list, nearest to `center` first: for screen readers, and when tiles cannot load. */
 export function MapList({ layers, center, onShowOnMap, onClose }) {
-  const { t, localize } = useLocale();
+  const { t } = useLocale();
   const { groups, attribution } = layers;
   const sections = useMemo(
     () => groups.map(({ kind, items }) => ({ key: kind, data: sortByDistance(items, center) })),
@@ -56,7 +56,7 @@ export function MapList({ layers, center, onShowOnMap, onClose }) {
           ListEmptyComponent={<EmptyList layers={layers} />}
           ListFooterComponent={
             hasItems && attribution ? (
-              <Caption style={styles.block}>{localize(attribution)}</Caption>
+              <TimetableAttribution attribution={attribution} style={styles.block} />
             ) : null
           }
           contentContainerStyle={styles.content}

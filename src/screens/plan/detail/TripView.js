@@ -10,14 +10,14 @@ import { TripSummary } from './TripSummary';
 import { TripWarnings } from './TripWarnings';
 import { FloatingHeader } from '../../../components/FloatingHeader';
 import { Screen } from '../../../components/Screen';
+import { StatusBarScrim } from '../../../components/StatusBarScrim';
 import { useLiveTrip } from '../../../hooks/useLiveTrip';
 import { spacing } from '../../../styles/spacing';
 import { getServiceDate } from '../../../utils/itineraryResults';
-import { StatusBarScrim } from '../../map/StatusBarScrim';
+import { TimetableAttribution } from '../../shared/TimetableAttribution';
 import { ItineraryAlerts } from '../ItineraryAlerts';
 import { LastReturnBanner } from '../LastReturnBanner';
 import { ScheduledTimesNotice } from '../ScheduledTimesNotice';
-import { TimetableAttribution } from '../TimetableAttribution';
 
 const SHEET_HEIGHT_RATIO = 0.55;
 

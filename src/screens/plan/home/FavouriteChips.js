@@ -1,7 +1,7 @@
 import { Chip } from '../../../components/Chip';
+import { ChipStrip } from '../../../components/ChipStrip';
 import { useLocale } from '../../../context/useLocale';
 import { usePlaceStore } from '../../../hooks/useStores';
-import { ChipStrip } from '../ChipStrip';
 
 export function FavouriteChips({ onPress }) {
   const { t, localize } = useLocale();

@@ -6,13 +6,13 @@ import { SearchTimeChip } from './SearchTimeChip';
 import { useFindRoutes } from './useFindRoutes';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
+import { ChipStrip } from '../../../components/ChipStrip';
 import { useLocale } from '../../../context/useLocale';
 import { useConnectivity } from '../../../hooks/useConnectivity';
 import { usePlanStore } from '../../../hooks/useStores';
 import { useUsableProductIds } from '../../../hooks/useUsableProductIds';
 import { spacing } from '../../../styles/spacing';
 import { OfflineBanner } from '../../shared/OfflineBanner';
-import { ChipStrip } from '../ChipStrip';
 import { LocationProblemNotice } from '../LocationProblemNotice';
 
 export function JourneyForm() {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Chip } from '../../../components/Chip';
+import { StatusBarScrim } from '../../../components/StatusBarScrim';
 import { REGION_BOUNDS } from '../../../config/region';
 import { useDependencies } from '../../../context/DependenciesContext';
 import { useLocale } from '../../../context/useLocale';
@@ -11,7 +12,6 @@ import { usePlanStore } from '../../../hooks/useStores';
 import { colors } from '../../../styles/colors';
 import { radii, spacing } from '../../../styles/spacing';
 import { getBounds } from '../../../utils/geo';
-import { StatusBarScrim } from '../../map/StatusBarScrim';
 
 const MIN_VISIBLE_HEIGHT = 84;
 const REGION_CAMERA = { center: { lat: 34.85, lng: 138.95 }, zoom: 9.4 };

@@ -56,7 +56,7 @@ function PlaceRow({ place, searchText, onPress }) {
 }
 
 function getKindLabelKey({ kind, poiKind }) {
-  return kind === 'poi' ? `places.poiKinds.${poiKind ?? 'info'}` : `places.kinds.${kind}`;
+  return kind === 'poi' ? `places.poiKinds.${poiKind ?? 'info'}` : `map.kinds.${kind}`;
 }
 
 function PlaceDetailButton({ place }) {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Chip } from '../../../components/Chip';
+import { ChipStrip } from '../../../components/ChipStrip';
 import { useLocale } from '../../../context/useLocale';
 import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
 import { createPositionPlace } from '../../../utils/positionPlace';
-import { ChipStrip } from '../ChipStrip';
 import { LocationProblemNotice } from '../LocationProblemNotice';
 import { useSelectPlace } from '../useSelectPlace';
 

@@ -12,10 +12,10 @@ import { spacing } from '../../../styles/spacing';
 import { groupBy } from '../../../utils/groupBy';
 import { findFastestItineraryId, getServiceDate } from '../../../utils/itineraryResults';
 import { getTokyoDate } from '../../../utils/tokyoTime';
+import { TimetableAttribution } from '../../shared/TimetableAttribution';
 import { ItineraryAlerts } from '../ItineraryAlerts';
 import { LastReturnBanner } from '../LastReturnBanner';
 import { ScheduledTimesNotice } from '../ScheduledTimesNotice';
-import { TimetableAttribution } from '../TimetableAttribution';
 
 /** Itineraries by date, each date under its own last way back. */
 export function ItineraryList({ search, places, results }) {

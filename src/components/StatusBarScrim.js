@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GradientFill } from '../../components/GradientFill';
-import { applyOpacity, colors } from '../../styles/colors';
+import { GradientFill } from './GradientFill';
+import { applyOpacity, colors } from '../styles/colors';
 
 const GRADIENT = [0.85, 0.55, 0].map((opacity) => applyOpacity(colors.background, opacity));
 
