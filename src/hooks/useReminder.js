@@ -12,7 +12,7 @@ import { useDependencies } from '../context/DependenciesContext';
  */
 export function useReminder(reminder, onEnable) {
   const { i18n, notifications, stores } = useDependencies();
-  const { setReminder, removeReminder } = stores.reminder.getState();
+  const { setReminder, updateReminder, removeReminder } = stores.reminder.getState();
   const storedReminder = useReminderStore((state) => state.reminders[reminder.id]);
 
   const permissionRequest = useMutation({
@@ -25,9 +25,8 @@ export function useReminder(reminder, onEnable) {
   });
 
   useEffect(() => {
-    // The store is read here, because another effect may have removed the reminder since the render.
-    if (reminder.id in stores.reminder.getState().reminders) setReminder(reminder);
-  }, [reminder, setReminder, stores]);
+    updateReminder(reminder, stores.clock.getState().getNowMs());
+  }, [reminder, updateReminder, stores]);
 
   return {
     isEnabled: storedReminder !== undefined,

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { itineraries } from '../../../dev/fakeBackend/itineraries';
 import { openRouteDetail } from '../../../test/planActions';
-import { createFixture, renderApp, restartApp } from '../../../test/renderApp';
+import { createFixture, renderApp, restartApp, setAirplaneMode } from '../../../test/renderApp';
 import { advanceTime, pressButton, pressTab } from '../../../test/userActions';
 import { formatTime, MINUTE_MS } from '../../utils/tokyoTime';
 
@@ -14,6 +14,12 @@ async function saveTrip(trainStatus) {
   fixture.backend.state.legUpdateById[trainLeg.id] = trainStatus;
   await openRouteDetail(fixture);
   await pressButton('Save trip');
+  return fixture;
+}
+
+function createFixtureWithDelay(realtimeDelaySec) {
+  const fixture = createFixture();
+  fixture.backend.state.legUpdateById[trainLeg.id] = { realtimeDelaySec };
   return fixture;
 }
 
@@ -148,6 +154,26 @@ describe('a reminder', () => {
     await advanceTime(31_000);
 
     expect(listNotificationTimes(fixture)).toEqual(expected);
+  });
+
+  test('returns to the scheduled time offline', async () => {
+    const fixture = await enableReminder('Time to leave', createFixtureWithDelay(600));
+    await restartApp(fixture);
+
+    await setAirplaneMode(fixture, true);
+
+    expect(listNotificationTimes(fixture)).toEqual(['9:47']);
+  });
+
+  test('fires at once when the end of a delay puts its time in the past', async () => {
+    jest.setSystemTime(Date.parse('2027-05-01T09:50:00+09:00'));
+    const fixture = await enableReminder('Time to leave', createFixtureWithDelay(600));
+
+    fixture.backend.state.legUpdateById[trainLeg.id] = { realtimeDelaySec: 0 };
+    await advanceTime(27_000);
+    await advanceTime(3_000);
+
+    expect(listNotificationTimes(fixture)).toEqual(['9:50']);
   });
 
   test('stays off, and says why, when the permission is denied', async () => {

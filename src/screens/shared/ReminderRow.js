@@ -7,6 +7,7 @@ import { useDependencies } from '../../context/DependenciesContext';
 import { useLocale } from '../../context/useLocale';
 import { useReminder } from '../../hooks/useReminder';
 import { useServerClock } from '../../hooks/useServerClock';
+import { colors } from '../../styles/colors';
 import { spacing } from '../../styles/spacing';
 
 /**
@@ -23,6 +24,7 @@ export function ReminderRow({ title, subtitle, reminder, onEnable, ...rowProps }
   const { openSettings } = useDependencies();
   const { isEnabled, isDenied, setEnabled } = useReminder(reminder, onEnable);
   const hasPassed = reminder.fireAtMs <= useServerClock();
+  const isOn = isEnabled && !hasPassed;
 
   return (
     <View>
@@ -35,7 +37,10 @@ export function ReminderRow({ title, subtitle, reminder, onEnable, ...rowProps }
             accessible
             // Unlike View, React Native's Switch does not translate `aria-label`.
             accessibilityLabel={title}
-            value={isEnabled && !hasPassed}
+            value={isOn}
+            color={colors.foreground}
+            thumbColor={isOn ? colors.foreground : colors.foregroundTertiary}
+            trackColor={{ true: colors.accent, false: colors.outline }}
             disabled={hasPassed}
             onValueChange={setEnabled}
           />
