@@ -26,7 +26,7 @@ export function MapView({ style, ...props }) {
 
 function PreviewMap({ size, ...props }) {
   const { markers = [], polylines = [], polygons = [], onMarkerPress, onPress } = props;
-  const { zoom, toScreenPoint, gestureHandlers } = usePreviewCamera(props, size);
+  const { zoom, toScreenPoint, getEventPosition, gestureHandlers } = usePreviewCamera(props, size);
 
   return (
     <div style={SURFACE_STYLE} {...gestureHandlers}>
@@ -35,7 +35,7 @@ function PreviewMap({ size, ...props }) {
         toScreenPoint={toScreenPoint}
         polylines={polylines}
         polygons={polygons}
-        onClick={() => onPress?.()}
+        onClick={(event) => onPress?.(getEventPosition(event))}
       />
       <TownLabels markers={markers} toScreenPoint={toScreenPoint} />
       <MapMarkers markers={markers} toScreenPoint={toScreenPoint} onPress={onMarkerPress} />

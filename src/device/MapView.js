@@ -36,7 +36,7 @@ import { CAMERA_ANIMATION_MS, MAX_ZOOM, MIN_ZOOM, TILE_SIZE } from '../utils/map
  * @property {{ id: string, positions: import('../utils/geo').Position[], color: string }[]} [polygons]
  * @property {boolean} [isInteractive] Defaults to true
  * @property {(marker: MapMarker) => void} [onMarkerPress]
- * @property {() => void} [onPress]
+ * @property {(position: import('../utils/geo').Position) => void} [onPress]
  * @property {(viewport: import('../utils/mapCamera').Viewport) => void} [onViewportChange]
  * @property {import('react-native').StyleProp<import('react-native').ViewStyle>} [style]
  */
@@ -86,9 +86,10 @@ function GoogleMap({ size, ...props }) {
     reportCamera(camera, details);
   }
 
-  function handlePress({ nativeEvent }) {
+  function handlePress({ nativeEvent: { action, coordinate } }) {
     // A marker's press bubbles to the map.
-    if (nativeEvent.action !== 'marker-press') onPress?.();
+    if (action === 'marker-press') return;
+    onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
   }
 
   return (

@@ -193,6 +193,15 @@ describe('markers', () => {
   });
 });
 
+test('reports the position of a press', () => {
+  const onPress = jest.fn();
+  renderMap({ onPress });
+
+  getNativeMap().props.onPress({ nativeEvent: { coordinate: { latitude: 34.9, longitude: 139 } } });
+
+  expect(onPress).toHaveBeenCalledWith({ lat: 34.9, lng: 139 });
+});
+
 test('draws a polyline through its positions in its colour', () => {
   renderMap({ polylines: [{ id: 'leg', positions: [ITO, ATAMI], color: colors.train }] });
 

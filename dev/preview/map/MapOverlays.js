@@ -4,14 +4,20 @@ import { AppText } from '../../../src/components/AppText';
 import { getMarkerFrameSize, MarkerView } from '../../../src/components/map/MarkerView';
 import { useLocale } from '../../../src/context/useLocale';
 import { colors } from '../../../src/styles/colors';
-import { CAPTION_HEIGHT, getMarkerDiameter } from '../../../src/utils/markerSize';
+import {
+  CAPTION_FONT_SIZE,
+  CAPTION_HEIGHT,
+  getMarkerDiameter,
+} from '../../../src/utils/markerSize';
+import { estimateTextWidth } from '../../../src/utils/textWidth';
 import basemap from '../izuBasemap.json';
 
 const LABEL_WIDTH = 90;
+const LABEL_GAP = 6;
 const LABEL_CLEARANCE = { x: 30, y: 10 };
 const CAPTION_CLEARANCE = { x: 90, y: 44 };
 
-/** The towns' names, except those that a marker would cover. */
+/** The towns' names, except those that a marker or an earlier name would cover. */
 export function TownLabels({ markers, toScreenPoint }) {
   const { localize } = useLocale();
 
@@ -28,22 +34,36 @@ export function TownLabels({ markers, toScreenPoint }) {
     });
   }
 
-  return basemap.labels.map((label) => {
-    const { x, y } = toScreenPoint(label);
-    if (isCovered({ x, y })) return null;
-    return (
-      <AppText
-        key={label.name.en}
-        aria-hidden
-        variant="tag"
-        align="center"
-        color={colors.foregroundTertiary}
-        style={[styles.label, { left: x - LABEL_WIDTH / 2, top: y - CAPTION_HEIGHT / 2 }]}
-      >
-        {localize(label.name)}
-      </AppText>
-    );
-  });
+  const labels = [];
+  for (const town of basemap.labels) {
+    const text = localize(town.name);
+    const label = {
+      ...toScreenPoint(town),
+      text,
+      width: estimateTextWidth(text, CAPTION_FONT_SIZE),
+    };
+    if (!isCovered(label) && !labels.some((other) => hasOverlap(label, other))) labels.push(label);
+  }
+
+  return labels.map(({ x, y, text }) => (
+    <AppText
+      key={text}
+      aria-hidden
+      variant="tag"
+      align="center"
+      color={colors.foregroundTertiary}
+      style={[styles.label, { left: x - LABEL_WIDTH / 2, top: y - CAPTION_HEIGHT / 2 }]}
+    >
+      {text}
+    </AppText>
+  ));
+}
+
+function hasOverlap(first, second) {
+  return (
+    Math.abs(first.x - second.x) < (first.width + second.width) / 2 + LABEL_GAP &&
+    Math.abs(first.y - second.y) < CAPTION_HEIGHT
+  );
 }
 
 export function MapMarkers({ markers, toScreenPoint, onPress }) {
@@ -73,7 +93,12 @@ export function MapMarkers({ markers, toScreenPoint, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  label: { position: 'absolute', width: LABEL_WIDTH, fontSize: 11, pointerEvents: 'none' },
+  label: {
+    position: 'absolute',
+    width: LABEL_WIDTH,
+    fontSize: CAPTION_FONT_SIZE,
+    pointerEvents: 'none',
+  },
   marker: { position: 'absolute', alignItems: 'center' },
   passive: { pointerEvents: 'none' },
   markerContent: { width: 'max-content', pointerEvents: 'none' },

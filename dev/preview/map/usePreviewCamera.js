@@ -32,6 +32,7 @@ export function usePreviewCamera(props, size) {
     subtractPoints(projectPosition(position, camera.zoom), worldOrigin);
   const toPosition = ({ x, y }) =>
     unprojectPoint({ x: worldOrigin.x + x, y: worldOrigin.y + y }, camera.zoom);
+  const getEventPosition = (event) => toPosition(getEventPoint(event));
 
   function cancelPendingUpdates() {
     cancelAnimationFrame(animationFrameRef.current);
@@ -66,7 +67,7 @@ export function usePreviewCamera(props, size) {
 
   function zoomAtPointer(event, zoomChange) {
     const zoom = Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, camera.zoom + zoomChange));
-    followPointer(event, toPosition(getEventPoint(event)), zoom);
+    followPointer(event, getEventPosition(event), zoom);
   }
 
   const gestureHandlers = {
@@ -91,7 +92,7 @@ export function usePreviewCamera(props, size) {
     onDoubleClick: (event) => zoomAtPointer(event, 1),
   };
 
-  return { zoom: camera.zoom, toScreenPoint, gestureHandlers };
+  return { zoom: camera.zoom, toScreenPoint, getEventPosition, gestureHandlers };
 }
 
 function getEventPoint({ clientX, clientY, currentTarget }) {

@@ -15,9 +15,9 @@ const HALO_WIDTH = 8;
 const MINI_PIN_FRAME_SIZE = 24;
 const MAX_DISPLAYED_COUNT = 99;
 
-/** Returns the side of the square around a marker's circle, which is also its touch target. */
+/** Returns the side of the square around a marker's circle, which receives its presses. */
 export function getMarkerFrameSize(marker) {
-  // A mini pin with a full touch target would take the taps of the pins beside it.
+  // A larger frame would take the presses of the pins beside it. findPressedMarker adds the margin.
   if (marker.variant === 'miniPin') return MINI_PIN_FRAME_SIZE;
   return marker.isSelected ? getMarkerDiameter(marker) + 2 * HALO_WIDTH : sizes.touchTarget;
 }

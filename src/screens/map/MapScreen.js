@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { findPressedMarker } from './explore/findPressedMarker';
 import { MapControls } from './explore/MapControls';
 import { MAP_HEADER_HEIGHT, MapHeader } from './explore/MapHeader';
 import { MapList } from './explore/MapList';
@@ -36,6 +37,19 @@ export function MapScreen() {
   const stripHeight = hasPoiLayer ? SUGGESTION_STRIP_HEIGHT : 0;
   const bottomPadding = selectedItem ? sheetHeight : stripHeight;
 
+  function handleMapPress(pressPosition) {
+    const itemMarkers = markers.filter(({ cluster }) => cluster);
+    const marker = findPressedMarker(itemMarkers, pressPosition, viewport.zoom);
+    if (marker) map.openCluster(marker.cluster);
+    else map.clearSelection();
+  }
+
+  function handleMarkerPress(marker) {
+    // The visitor's position has no cluster, and covers the pin of the stop where they stand.
+    if (marker.cluster) map.openCluster(marker.cluster);
+    else handleMapPress(marker);
+  }
+
   function openList() {
     map.clearSelection();
     setIsListOpen(true);
@@ -54,8 +68,8 @@ export function MapScreen() {
           camera={map.camera}
           padding={{ top: insets.top + MAP_HEADER_HEIGHT, bottom: bottomPadding }}
           markers={isListOpen ? [] : markers}
-          onMarkerPress={map.pressMarker}
-          onPress={map.clearSelection}
+          onMarkerPress={handleMarkerPress}
+          onPress={handleMapPress}
           onViewportChange={map.setViewport}
           style={StyleSheet.absoluteFill}
         />

@@ -8,13 +8,24 @@ import { IZU_KOGEN_POSITION } from '../../../test/fakes/fakeDevice';
 import { getMapProps, moveMap } from '../../../test/fakes/FakeMapView';
 import { openMap } from '../../../test/mapActions';
 import { createFixture, restartApp, setAirplaneMode } from '../../../test/renderApp';
-import { pressButton, pressControl, pressTab } from '../../../test/userActions';
+import { advanceTime, pressButton, pressControl, pressTab } from '../../../test/userActions';
+import { projectPosition, unprojectPoint } from '../../utils/mapCamera';
 
 const AQUARIUM_PIN = 'Shimoda Aquarium, Aquarium';
 const BIKE_PIN = 'Shuzenji West Exit, Bike rental';
 const BUS_STOP_PIN = 'Shimoda Station, Bus stop';
 
 const queryButton = (name) => screen.queryByRole('button', { name });
+
+/** Presses the map `offsetX` points east of the centre of a pin. */
+async function pressBesidePin(pinLabel, offsetX) {
+  const zoom = 11;
+  const findPin = () => getMapProps().markers.find(({ label }) => label === pinLabel);
+  await moveMap(findPin(), zoom);
+  const { x, y } = projectPosition(findPin(), zoom);
+  act(() => getMapProps().onPress(unprojectPoint({ x: x + offsetX, y }, zoom)));
+  await advanceTime();
+}
 
 describe('layers', () => {
   test.each([
@@ -114,11 +125,31 @@ describe('pins', () => {
     expect(queryButton('Jogasaki Coast, Coast')).toBeSelected();
   });
 
+  test('a tap within 22 points of a mini pin selects it', async () => {
+    await openMap();
+
+    await pressBesidePin(BIKE_PIN, 21);
+
+    expect(queryButton(BIKE_PIN)).toBeSelected();
+  });
+
+  test("a tap on the visitor's position selects the pin under it", async () => {
+    const { device } = await openMap();
+    const { lat, lng } = stops.shimodaBusTerminal;
+    device.location.getPosition.mockResolvedValue({ lat, lng });
+    await pressButton('Go to my location');
+    await moveMap(stops.shimodaBusTerminal);
+
+    await pressButton('Your location');
+
+    expect(queryButton(BUS_STOP_PIN)).toBeSelected();
+  });
+
   test('a tap on the map closes the sheet', async () => {
     await openMap();
     await pressButton(BIKE_PIN);
 
-    act(() => getMapProps().onPress());
+    await pressBesidePin(BIKE_PIN, 23);
 
     expect(queryButton('Open operator site')).not.toBeOnTheScreen();
   });

@@ -29,8 +29,7 @@ export function useMapInteraction() {
     setSelectedItemId(id);
   }
 
-  function pressMarker({ cluster }) {
-    if (!cluster) return;
+  function openCluster(cluster) {
     if (cluster.count === 1) selectItem(cluster.item, viewport.zoom);
     else moveCamera(cluster.getExpansionCamera());
   }
@@ -52,7 +51,7 @@ export function useMapInteraction() {
     locationProblem,
     setViewport,
     clearSelection,
-    pressMarker,
+    openCluster,
     locateVisitor,
     zoomToItem: (item) => selectItem(item, Math.max(viewport.zoom, NEIGHBOURHOOD_ZOOM)),
   };
