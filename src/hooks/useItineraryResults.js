@@ -74,8 +74,9 @@ export function useItineraryResults(search) {
     itineraries,
     isLive: !hasExpiredDelays(query, isOffline),
     getPager,
-    getLastReturn: (serviceDate) =>
-      findPageForServiceDate([...pages, ...lastReturnPages], serviceDate)?.lastReturnItinerary,
+    /** Returns the page that holds the last return of `serviceDate`, once it has loaded. */
+    getLastReturnPage: (serviceDate) =>
+      findPageForServiceDate([...pages, ...lastReturnPages], serviceDate),
   };
 }
 

@@ -1,6 +1,8 @@
 /** @typedef {{ lat: number, lng: number }} Position */
 /** @typedef {{ south: number, west: number, north: number, east: number }} Bounds */
 
+const METERS_PER_DEGREE = 111_195;
+
 /**
  * @param {Position} position
  * @param {Bounds} bounds
@@ -22,4 +24,10 @@ export function getBounds(positions) {
     north: Math.max(...latitudes),
     east: Math.max(...longitudes),
   };
+}
+
+/** An equirectangular approximation, which is exact enough within one region. */
+export function getDistanceMeters(from, to) {
+  const longitudeScale = Math.cos((from.lat * Math.PI) / 180);
+  return METERS_PER_DEGREE * Math.hypot(to.lat - from.lat, (to.lng - from.lng) * longitudeScale);
 }

@@ -1,4 +1,5 @@
-const METERS_PER_DEGREE = 111_195;
+import { getDistanceMeters } from './geo';
+
 const MAX_NEARBY_DISTANCE_METERS = 500;
 
 /**
@@ -11,10 +12,4 @@ export function findNearbyStop(stops, position) {
   return stops
     .filter((stop) => getDistanceMeters(stop, position) <= MAX_NEARBY_DISTANCE_METERS)
     .sort((a, b) => getDistanceMeters(a, position) - getDistanceMeters(b, position))[0];
-}
-
-/** An equirectangular approximation, which is exact enough within one region. */
-function getDistanceMeters(from, to) {
-  const longitudeScale = Math.cos((from.lat * Math.PI) / 180);
-  return METERS_PER_DEGREE * Math.hypot(to.lat - from.lat, (to.lng - from.lng) * longitudeScale);
 }

@@ -10,6 +10,7 @@ import { getTokyoDate, toEpochMs } from './tokyoTime';
  * @typedef {object} Trip
  * @property {Schemas['Itinerary']} itinerary
  * @property {Schemas['Itinerary']} [lastReturnItinerary]
+ * @property {import('./noReturnReason').NoReturnReason} [noReturnReason]
  * @property {import('../stores/placeStore').SelectedPlace} origin
  * @property {import('../stores/placeStore').SelectedPlace} destination
  * @property {Schemas['LocalizedText']} attribution

@@ -12,29 +12,34 @@ import { createReturnTrip } from '../../utils/trip';
 /**
  * Opens the trip's last way back, or renders nothing without one.
  *
- * @param {{ trip: import('../../utils/trip').Trip, date: string, style?: object }} props `date` is the service date
+ * @param {{ trip: import('../../utils/trip').Trip, date: string }} props `date` is the service date
  */
-export function LastReturnBanner({ trip, date, style }) {
+export function LastReturnBanner({ trip, date }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const nowMs = useServerClock();
   const { lastReturnItinerary } = trip;
   if (!lastReturnItinerary) return null;
 
-  const status = getStatus(lastReturnItinerary, date, nowMs);
+  function openReturnTrip() {
+    // Unlike `navigate`, `push` would add a screen for each tap of a double tap.
+    if (navigation.isFocused()) navigation.push('RouteDetail', createReturnTrip(trip));
+  }
+
+  const status = getLastReturnStatus(lastReturnItinerary, date, nowMs);
   const isCancelled = status === 'cancelled';
   return (
     <Notice
       tone={isCancelled ? 'danger' : 'warning'}
       icon="moon"
       title={t(`lastReturn.${status}`, { time: formatTime(lastReturnItinerary.depart) })}
-      onPress={() => navigation.push('RouteDetail', createReturnTrip(trip))}
-      style={[!isCancelled && styles.neutral, style]}
+      onPress={openReturnTrip}
+      style={!isCancelled && styles.neutral}
     />
   );
 }
 
-function getStatus(itinerary, date, nowMs) {
+function getLastReturnStatus(itinerary, date, nowMs) {
   if (getItineraryState(itinerary) === 'cancelled') return 'cancelled';
   if (toEpochMs(itinerary.depart) < nowMs) return 'departed';
   return date === getTokyoDate(nowMs) ? 'today' : 'otherDay';

@@ -4,7 +4,13 @@ import { products } from '../../../dev/fakeBackend/catalogue';
 import { places } from '../../../dev/fakeBackend/places';
 import { createFixtureWithPasses, enterJourney, selectPlace } from '../../../test/planActions';
 import { createFixture, renderApp, setAirplaneMode } from '../../../test/renderApp';
-import { enterText, pressButton, pressControl, pressTab } from '../../../test/userActions';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  pressControl,
+  pressTab,
+} from '../../../test/userActions';
 import { createPlaceStore } from '../../stores/placeStore';
 
 function getLastSearch({ backend }) {
@@ -74,6 +80,18 @@ test('returns from a chosen time to "Depart now"', async () => {
   await pressButton('Depart now');
 
   expect(screen.queryByText('Depart 9:41')).not.toBeOnTheScreen();
+});
+
+test('offers today in place of a chosen date that has passed', async () => {
+  jest.setSystemTime(Date.parse('2027-05-01T23:59:00+09:00'));
+  await renderApp();
+  await pressButton('Depart now');
+  await pressButton('Done');
+  await advanceTime(60_000);
+
+  await pressButton(/^Depart 23:59/);
+
+  expect(screen.getByRole('radio', { name: 'Today' })).toBeChecked();
 });
 
 test('disables Find routes offline, and says why', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { products } from '../../../dev/fakeBackend/catalogue';
 import { itineraries } from '../../../dev/fakeBackend/itineraries';
@@ -11,6 +11,7 @@ import {
   createFixtureWithPasses,
   enterJourney,
   listResultTimes,
+  openRouteDetail,
   openRouteResults,
 } from '../../../test/planActions';
 import { createFixture, renderApp, setAirplaneMode, setAppState } from '../../../test/renderApp';
@@ -19,6 +20,7 @@ import { advanceTime, pressButton, pressControl } from '../../../test/userAction
 const ROUTE = 'GET /itineraries';
 const createTrain = (...legArguments) => createItinerary(createTrainLeg(...legArguments));
 const delayedTrain = createTrain('09:57', '10:41', { realtimeDelaySec: 180, arrivalDelaySec: 180 });
+const nextDayTrain = createTrain('2027-05-02T07:30', '2027-05-02T08:14');
 
 /** Gives `itineraryList` to every search that names a time. */
 function overrideTimedSearches({ backend }, itineraryList) {
@@ -151,6 +153,50 @@ describe('the last way back', () => {
     expect(screen.getByRole('heading', { name: '17:12 – 18:24' })).toBeOnTheScreen();
   });
 
+  test('opens once on a double tap', async () => {
+    await openRouteResults();
+    const banner = screen.getByRole('button', { name: /^Last way back/ });
+
+    fireEvent.press(banner);
+    fireEvent.press(banner);
+    await pressButton('Back');
+
+    expect(listResultTimes()).toEqual(['9:57 – 10:57', '10:21 – 11:12']);
+  });
+
+  test('has its scheduled time offline', async () => {
+    const fixture = createFixture();
+    fixture.backend.state.itineraryList.lastReturnItinerary = createTrain('17:40', '18:24', {
+      realtimeDelaySec: 600,
+    });
+    await openRouteResults(fixture);
+
+    await setAirplaneMode(fixture, true);
+
+    expect(screen.getByText('Last way back today leaves at 17:40')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Route Results', openRouteResults],
+    ['Route Detail', openRouteDetail],
+  ])('is reported missing on %s', async (_, openScreen) => {
+    await openScreen(createFixtureWithItineraries(itineraries.trainAndBus));
+
+    expect(screen.getByText('No way back the same day')).toBeOnTheScreen();
+  });
+
+  test('is not reported missing for a date whose search failed', async () => {
+    const fixture = createFixture();
+    fixture.backend.state.itineraryList.items = [itineraries.trainAndBus, nextDayTrain];
+    fixture.backend.overrideRoute(ROUTE, (context, handleDefault) =>
+      context.query.time ? createErrorResponse(500, 'internal_error') : handleDefault(context),
+    );
+
+    await openRouteResults(fixture);
+
+    expect(screen.queryByText(/No way back/)).not.toBeOnTheScreen();
+  });
+
   test('puts a warning on an itinerary that arrives after it', async () => {
     const fixture = createFixture();
     fixture.backend.state.itineraryList.items = [
@@ -167,7 +213,6 @@ describe('the last way back', () => {
 
   test('is found for each dated group of results', async () => {
     const fixture = createFixture();
-    const nextDayTrain = createTrain('2027-05-02T07:30', '2027-05-02T08:14');
     fixture.backend.state.itineraryList.items = [itineraries.trainAndBus, nextDayTrain];
     overrideTimedSearches(fixture, {
       items: [nextDayTrain],
@@ -201,9 +246,7 @@ describe('without itineraries', () => {
 
   test('a pass-only search leads to the routes after the end of the pass', async () => {
     const fixture = await renderApp(await createFixtureWithPasses({ startDate: '2027-04-30' }));
-    fixture.backend.state.itineraryList = {
-      items: [createTrain('2027-05-02T07:30', '2027-05-02T08:14')],
-    };
+    fixture.backend.state.itineraryList = { items: [nextDayTrain] };
     await enterJourney();
     await pressControl('checkbox', 'Only on my pass');
     await pressButton('Find routes');

@@ -7,6 +7,7 @@ import { getItineraryState } from '../../../utils/itineraryRealtime';
 import { DEPART_NOW } from '../../../utils/itineraryResults';
 import { toEpochMs } from '../../../utils/tokyoTime';
 import { arrivesAfterLastReturn } from '../../../utils/trip';
+import { NoReturnNotice } from '../NoReturnNotice';
 
 /** What stops the visitor from making this trip, or from returning from it. */
 export function TripWarnings({ trip }) {
@@ -39,9 +40,10 @@ export function TripWarnings({ trip }) {
           tone="warning"
           icon="moon"
           title={t('lastReturn.arrivesAfter')}
-          message={t('lastReturn.noReturn')}
+          message={t('lastReturn.arrivesAfterAdvice')}
         />
       )}
+      <NoReturnNotice trip={trip} />
     </>
   );
 }

@@ -27,8 +27,10 @@ export function SearchTimeForm({ searchTime, onSubmit }) {
   const today = getTokyoDate(nowMs);
   const initialTimeMs = searchTime.timeMs ?? nowMs;
   const [mode, setMode] = useState(searchTime.arriveBy ? 'arriveBy' : 'departAt');
-  const [date, setDate] = useState(getTokyoDate(initialTimeMs));
+  const [selectedDate, setSelectedDate] = useState(getTokyoDate(initialTimeMs));
   const [timeOfDay, setTimeOfDay] = useState(getTokyoTimeOfDay(initialTimeMs));
+  // A date chosen before midnight is no longer in the strip.
+  const date = selectedDate < today ? today : selectedDate;
 
   function handleDone() {
     onSubmit({ timeMs: getTokyoInstant(date, timeOfDay), arriveBy: mode === 'arriveBy' });
@@ -49,7 +51,7 @@ export function SearchTimeForm({ searchTime, onSubmit }) {
         dates={listCalendarDates(today, PLANNING_DATE_COUNT)}
         today={today}
         value={date}
-        onChange={setDate}
+        onChange={setSelectedDate}
       />
       <RowGroup>
         <ListRow

@@ -11,15 +11,18 @@ import { useToday } from '../../../hooks/useToday';
 import { spacing } from '../../../styles/spacing';
 import { groupBy } from '../../../utils/groupBy';
 import { findFastestItineraryId, getServiceDate } from '../../../utils/itineraryResults';
+import { getNoReturnReason } from '../../../utils/noReturnReason';
 import { getTokyoDate } from '../../../utils/tokyoTime';
+import { removeTripDelays } from '../../../utils/trip';
 import { TimetableAttribution } from '../../shared/TimetableAttribution';
 import { ItineraryAlerts } from '../ItineraryAlerts';
 import { LastReturnBanner } from '../LastReturnBanner';
+import { NoReturnNotice } from '../NoReturnNotice';
 import { ScheduledTimesNotice } from '../ScheduledTimesNotice';
 
 /** Itineraries by date, each date under its own last way back. */
 export function ItineraryList({ search, places, results }) {
-  const { query, itineraries, isLive, getPager, getLastReturn } = results;
+  const { query, itineraries, isLive, getPager, getLastReturnPage } = results;
   const { formatRelativeDate } = useLocale();
   const navigation = useNavigation();
   const contentPadding = useContentPadding();
@@ -36,18 +39,31 @@ export function ItineraryList({ search, places, results }) {
     : ['earlier', 'later'];
 
   function createTrip(itinerary, serviceDate) {
-    return { ...places, attribution, itinerary, lastReturnItinerary: getLastReturn(serviceDate) };
+    const page = getLastReturnPage(serviceDate);
+    const trip = {
+      ...places,
+      attribution,
+      itinerary,
+      lastReturnItinerary: page?.lastReturnItinerary,
+    };
+    const isPassOnly = search.productIds !== undefined;
+    return {
+      ...(isLive ? trip : removeTripDelays(trip)),
+      noReturnReason: page && getNoReturnReason(trip, { isPassOnly }),
+    };
   }
 
   function renderDateHeader({ section: { key: date, data } }) {
     const isFirstDate = date === sections[0].key;
     const pager = isFirstDate ? getPager(topDirection) : null;
+    const trip = createTrip(data[0], date);
     return (
       <View style={!pager && styles.block}>
         {(!isFirstDate || date !== searchDate) && (
           <SectionLabel style={styles.date}>{formatRelativeDate(date, today)}</SectionLabel>
         )}
-        <LastReturnBanner trip={createTrip(data[0], date)} date={date} />
+        <LastReturnBanner trip={trip} date={date} />
+        <NoReturnNotice trip={trip} />
         <PageButton direction={topDirection} icon="chevron-up" pager={pager} />
       </View>
     );
