@@ -5,6 +5,7 @@ import { GradientFill } from './GradientFill';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Spinner } from './Spinner';
+import { useHasLargeText } from './useHasLargeText';
 import { colors, gradients } from '../styles/colors';
 import { radii, sizes, spacing } from '../styles/spacing';
 
@@ -31,6 +32,7 @@ export function Button({
   style,
   ...pressableProps
 }) {
+  const hasLargeText = useHasLargeText();
   const hasGradient = variant === 'primary' && !disabled;
   const labelColor = disabled ? colors.foregroundTertiary : labelColorByVariant[variant];
 
@@ -44,7 +46,7 @@ export function Button({
     >
       {hasGradient && <GradientFill gradient={gradients.accent} direction="horizontal" />}
       {isLoading && <Spinner color={labelColor} />}
-      {!isLoading && icon && <Icon name={icon} color={labelColor} />}
+      {!isLoading && !hasLargeText && icon && <Icon name={icon} color={labelColor} />}
       <AppText
         variant="bodyStrong"
         weight={hasGradient ? 700 : 600}

@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { RingIllustration } from './RingIllustration';
+import { useHasLargeText } from './useHasLargeText';
 import { colors } from '../styles/colors';
 import { spacing } from '../styles/spacing';
 
 /**
  * An illustration, a title, one sentence and the next action, centred in a scrolling container.
+ * Large text takes the illustration's space.
  *
  * @param {object} props
  * @param {string} [props.icon] Drawn in a RingIllustration, unless `illustration` is given
@@ -18,9 +20,10 @@ import { spacing } from '../styles/spacing';
  * @param {Parameters<typeof Button>[0]} [props.action]
  */
 export function EmptyState({ icon, color, illustration, title, message, action, children }) {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.container}>
-      {illustration ?? <RingIllustration icon={icon} color={color} />}
+      {!hasLargeText && (illustration ?? <RingIllustration icon={icon} color={color} />)}
       <AppText role="heading" aria-level={2} variant="title" align="center" style={styles.title}>
         {title}
       </AppText>

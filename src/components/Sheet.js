@@ -47,7 +47,12 @@ export function Sheet({ isOpen, title, onClose, children }) {
           <BottomSheetScrollView>
             <View style={[styles.content, contentPadding]}>
               <Row gap={spacing.medium}>
-                <AppText role="heading" variant="heading" style={styles.title}>
+                <AppText
+                  role="heading"
+                  variant="heading"
+                  maxFontSizeMultiplier={1.6}
+                  style={styles.title}
+                >
                   {title}
                 </AppText>
                 <IconButton icon="close" label={t('common.close')} onPress={onClose} />

@@ -14,7 +14,7 @@ export function TextButton({ label, color = colors.accent, disabled, style, ...p
       style={[styles.button, style]}
       {...pressableProps}
     >
-      <AppText variant="label" color={disabled ? colors.foregroundTertiary : color}>
+      <AppText variant="label" align="center" color={disabled ? colors.foregroundTertiary : color}>
         {label}
       </AppText>
     </PressableScale>

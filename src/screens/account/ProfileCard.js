@@ -5,6 +5,7 @@ import { GradientFill } from '../../components/GradientFill';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
+import { useHasLargeText } from '../../components/useHasLargeText';
 import { useLocale } from '../../context/useLocale';
 import { useSession } from '../../hooks/useSession';
 import { colors, gradients } from '../../styles/colors';
@@ -14,6 +15,7 @@ import { radii } from '../../styles/spacing';
 export function ProfileCard() {
   const { t } = useLocale();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const { user, isSignedIn, isExpired } = useSession();
 
   function getTexts() {
@@ -28,10 +30,12 @@ export function ProfileCard() {
       <ListRow
         {...getTexts()}
         leading={
-          <View style={styles.avatar}>
-            <GradientFill gradient={gradients.widePass} direction="diagonal" />
-            <Icon name="person" size={26} color={colors.onAccent} />
-          </View>
+          !hasLargeText && (
+            <View style={styles.avatar}>
+              <GradientFill gradient={gradients.widePass} direction="diagonal" />
+              <Icon name="person" size={26} color={colors.onAccent} />
+            </View>
+          )
         }
         onPress={() => navigation.navigate(isSignedIn ? 'EditName' : 'SignIn')}
         style={styles.row}

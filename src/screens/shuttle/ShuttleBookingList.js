@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { PullToRefresh } from '../../components/PullToRefresh';
 import { QueryContent } from '../../components/QueryContent';
 import { SectionLabel } from '../../components/SectionLabel';
-import { Skeleton, SkeletonRows } from '../../components/Skeleton';
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { useContentPadding } from '../../components/useContentPadding';
 import { useLocale } from '../../context/useLocale';
 import { useIsVisible } from '../../hooks/useIsVisible';
@@ -15,7 +15,7 @@ import { useServerClock } from '../../hooks/useServerClock';
 import { useSession } from '../../hooks/useSession';
 import { useShuttleBookings } from '../../hooks/useShuttleBookings';
 import { colors } from '../../styles/colors';
-import { spacing } from '../../styles/spacing';
+import { radii, sizes, spacing } from '../../styles/spacing';
 import { partitionBookings } from '../../utils/shuttleBooking';
 import { OfflineBanner } from '../shared/OfflineBanner';
 
@@ -51,7 +51,10 @@ export function ShuttleBookingList() {
         query={bookingsQuery}
         skeleton={
           <Skeleton>
-            <SkeletonRows rowCount={3} />
+            <SkeletonBlock height={sizes.primaryButton} radius={radii.button} />
+            <SkeletonBlock width={120} height={16} />
+            <SkeletonBlock height={106} radius={radii.card} />
+            <SkeletonBlock height={106} radius={radii.card} />
           </Skeleton>
         }
       >

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { ItemThumbnail } from './ItemThumbnail';
 import { MissingItem } from './MissingItem';
-import { useIsCompact } from './useIsCompact';
 import { useItemText } from './useItemText';
 import { Button } from '../../components/Button';
 import { Caption } from '../../components/Caption';
@@ -15,6 +14,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenContent } from '../../components/ScreenContent';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { TextButton } from '../../components/TextButton';
+import { useIsCompact } from '../../components/useIsCompact';
 import { useLocale } from '../../context/useLocale';
 import { useIsVisible } from '../../hooks/useIsVisible';
 import { useStoredOrder } from '../../hooks/useStoredOrder';

@@ -64,7 +64,6 @@ function InvoiceRow({ invoice }) {
           variant="bodyStrong"
           color={isRefund ? colors.success : colors.foreground}
           isTabular
-          maxFontSizeMultiplier={1.3}
         >
           {amount}
         </AppText>

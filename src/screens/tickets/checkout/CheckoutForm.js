@@ -13,11 +13,11 @@ import { useCheckoutForm } from './useCheckoutForm';
 import { useCheckoutStep } from './useCheckoutStep';
 import { ScreenContent } from '../../../components/ScreenContent';
 import { ScreenFooter } from '../../../components/ScreenFooter';
+import { useIsCompact } from '../../../components/useIsCompact';
 import { useServerClock } from '../../../hooks/useServerClock';
 import { spacing } from '../../../styles/spacing';
 import { getTotalJpy } from '../../../utils/offer';
 import { PurchaseNotice } from '../PurchaseNotice';
-import { useIsCompact } from '../useIsCompact';
 
 export function CheckoutForm({ offer, requestedDate, payment }) {
   const nowMs = useServerClock();

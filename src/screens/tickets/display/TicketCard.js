@@ -6,11 +6,11 @@ import { Perforation } from './Perforation';
 import { StatusStamp } from './StatusStamp';
 import { TicketFacts } from './TicketFacts';
 import { TicketHeader } from './TicketHeader';
+import { useIsCompact } from '../../../components/useIsCompact';
 import { useLocale } from '../../../context/useLocale';
 import { colors } from '../../../styles/colors';
 import { radii, spacing } from '../../../styles/spacing';
 import { isPastItem } from '../../../utils/purchasedItems';
-import { useIsCompact } from '../useIsCompact';
 
 const QR_CODE_SIZE = 196;
 const COMPACT_QR_CODE_SIZE = 156;

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Row } from '../../../components/Row';
+import { useHasLargeText } from '../../../components/useHasLargeText';
 import { useLocale } from '../../../context/useLocale';
 import { useServerClock } from '../../../hooks/useServerClock';
 import { colors } from '../../../styles/colors';
@@ -17,12 +18,13 @@ const PAST_INKS = { label: colors.foregroundSecondary, value: colors.foreground 
 export function TicketFacts({ item, itemNumber, itemCount }) {
   const { t, formatDate } = useLocale();
   const nowMs = useServerClock(HOUR_MS);
+  const hasLargeText = useHasLargeText();
   const inks = isPastItem(item) ? PAST_INKS : PAPER_INKS;
   const timeZoneLabel = !isPhoneOnTokyoTime(nowMs) && t('common.japanTime');
 
   return (
     <View style={styles.facts}>
-      <Row style={styles.row}>
+      <Row canWrap={hasLargeText} style={styles.row}>
         <Fact inks={inks} label={t('ticketDisplay.holder')} value={item.holderName} />
         <Fact
           isTrailing

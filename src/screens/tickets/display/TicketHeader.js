@@ -4,6 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { GradientFill } from '../../../components/GradientFill';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
+import { useIsCompact } from '../../../components/useIsCompact';
 import { useLocale } from '../../../context/useLocale';
 import { colors } from '../../../styles/colors';
 import { radii, spacing } from '../../../styles/spacing';
@@ -11,7 +12,8 @@ import { getStatusTheme, itemStatusAppearances } from '../../../styles/ticketThe
 import { formatDate } from '../../../utils/formatDate';
 import { joinParts } from '../../../utils/joinParts';
 import { getPassVariant } from '../../../utils/passVariants';
-import { useIsCompact } from '../useIsCompact';
+
+const MAX_FONT_SCALE = 1.15;
 
 /** What staff check, in Japanese whatever the app's language: status, count, product and date. */
 export function TicketHeader({ item, travellerCount }) {
@@ -37,23 +39,23 @@ export function TicketHeader({ item, travellerCount }) {
       <Row isSpread style={styles.statusRow}>
         <Row gap={6} style={styles.status}>
           <Icon name={icon} color={color} />
-          <AppText
+          <StaffText
             variant={isActive ? 'heading' : 'label'}
             weight={700}
             color={color}
             style={styles.statusText}
           >
             {translateForStaff(statusKey) + statusSeparator + t(statusKey, { lng: 'en' })}
-          </AppText>
+          </StaffText>
         </Row>
         <Row gap={spacing.tiny}>
           <Icon name="people" size={22} color={ink} />
-          <AppText variant="title" weight={800} color={ink}>
+          <StaffText variant="title" weight={800} color={ink}>
             {translateForStaff('ticketList.count.pass', { count: travellerCount })}
-          </AppText>
+          </StaffText>
         </Row>
       </Row>
-      <AppText
+      <StaffText
         variant={hasLargeName ? 'title' : 'heading'}
         weight={800}
         color={ink}
@@ -61,18 +63,23 @@ export function TicketHeader({ item, travellerCount }) {
         style={hasLargeName && styles.largeName}
       >
         {localize(item.name)}
-      </AppText>
-      <AppText weight={600} color={ink}>
+      </StaffText>
+      <StaffText weight={600} color={ink}>
         {joinParts(signName, translateForStaff(scopeKey))}
-      </AppText>
-      <AppText variant="title" weight={800} color={ink}>
+      </StaffText>
+      <StaffText variant="title" weight={800} color={ink}>
         {formatDate(date, 'short', 'ja')}
-        <AppText variant="bodyStrong" color={ink}>
+        <StaffText variant="bodyStrong" color={ink}>
           {translateForStaff(dateKey, { weekday: formatDate(date, 'weekday', 'ja') })}
-        </AppText>
-      </AppText>
+        </StaffText>
+      </StaffText>
     </View>
   );
+}
+
+/** Scales only a little, so that staff see the header, the band and the QR code together. */
+function StaffText(props) {
+  return <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />;
 }
 
 /** Returns the one date that staff need, and the translation key of the words after it. */

@@ -5,6 +5,7 @@ import { Caption } from '../../../components/Caption';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Tag } from '../../../components/Tag';
+import { useHasLargeText } from '../../../components/useHasLargeText';
 import { useLocale } from '../../../context/useLocale';
 import { colors } from '../../../styles/colors';
 import { spacing } from '../../../styles/spacing';
@@ -18,6 +19,7 @@ import { useItemText } from '../useItemText';
 export function ItemRow({ group, onPress }) {
   const { t, localize } = useLocale();
   const { formatDates } = useItemText();
+  const hasLargeText = useHasLargeText();
   const isPast = isPastItem(group);
   const name = localize(group.name);
   const status = t(`itemStatuses.${group.status}`);
@@ -28,9 +30,11 @@ export function ItemRow({ group, onPress }) {
 
   return (
     <Card aria-label={joinLabelParts(name, summary, status)} onPress={onPress} style={styles.card}>
-      <View style={isPast && styles.faded}>
-        <ItemThumbnail area={group.area} poiId={group.poiId} size={60} />
-      </View>
+      {!hasLargeText && (
+        <View style={isPast && styles.faded}>
+          <ItemThumbnail area={group.area} poiId={group.poiId} size={60} />
+        </View>
+      )}
       <View style={styles.texts}>
         <AppText variant="bodyStrong">{name}</AppText>
         <Caption>{summary}</Caption>

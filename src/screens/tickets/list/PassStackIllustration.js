@@ -4,9 +4,9 @@ import { AppText } from '../../../components/AppText';
 import { GradientFill } from '../../../components/GradientFill';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
+import { useIsCompact } from '../../../components/useIsCompact';
 import { colors, gradients } from '../../../styles/colors';
 import { radii, spacing } from '../../../styles/spacing';
-import { useIsCompact } from '../useIsCompact';
 
 export function PassStackIllustration() {
   const isCompact = useIsCompact();
