@@ -1,8 +1,8 @@
 package placesearch
 
 import (
-	"slices"
 	"sort"
+	"strings"
 	"unicode/utf8"
 )
 
@@ -21,10 +21,23 @@ type trieNode struct {
 }
 
 func newTrie(suffixes suffixList) *trie {
-	t := &trie{suffixes: suffixes, nodes: []trieNode{{suffixEnd: int32(len(suffixes))}}}
-	t.addDescendants(0, 0)
-	t.nodes = slices.Clone(t.nodes)
-	return t
+	result := &trie{suffixes: suffixes, nodes: make([]trieNode, 1, 1+countPrefixes(suffixes))}
+	result.getRoot().suffixEnd = int32(len(suffixes))
+	result.addDescendants(0, 0)
+	return result
+}
+
+// countPrefixes returns the number of distinct non-empty prefixes of suffixes.
+func countPrefixes(suffixes suffixList) int {
+	count, previous := 0, ""
+	for _, current := range suffixes {
+		for prefix := current.text; !strings.HasPrefix(previous, prefix); count++ {
+			_, size := utf8.DecodeLastRuneInString(prefix)
+			prefix = prefix[:len(prefix)-size]
+		}
+		previous = current.text
+	}
+	return count
 }
 
 // addDescendants expands the node whose prefix has prefixLength bytes.
