@@ -70,6 +70,10 @@ func (n *Network) FindArrivalTimes(query Query, startTime, endTime int64, maxRid
 	return arrivalTimes
 }
 
+// rideAllRuns is one round. A search stays on one goroutine, so the inner loops opt out of the race
+// detector, which slows them several times over.
+//
+//go:norace
 func (s *search) rideAllRuns() (hasBoarded bool) {
 	s.nextArrivals = make([][]arrival, len(s.feed.Stops))
 	for index, run := range s.runs {
@@ -97,6 +101,7 @@ func (s *search) rideAllRuns() (hasBoarded bool) {
 	return hasBoarded
 }
 
+//go:norace
 func (s *search) canReach(tripRun *run, stop *runStop) bool {
 	if s.arrivals == nil {
 		accessSec, found := s.AccessSec[stop.stop]
@@ -116,6 +121,7 @@ func (s *search) canReach(tripRun *run, stop *runStop) bool {
 	return false
 }
 
+//go:norace
 func (s *search) ride(tripRun *run, from int) {
 	for _, stop := range tripRun.stops[from+1:] {
 		if stop.canAlight && stop.arrival <= s.endTime && s.isCovered(tripRun, tripRun.stops[from].stop, stop.stop) {
