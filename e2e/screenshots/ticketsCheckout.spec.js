@@ -59,6 +59,10 @@ test.describe('with a saved card', () => {
     await app.pressButton(app.t('purchase.dismiss'));
     await loseConnection(app);
     await capture('checkout-offline');
+    await app.page.unrouteAll();
+    await app.page.evaluate(() => window.dispatchEvent(new Event('online')));
+    await app.getText(app.t('offline.reconnected')).waitFor();
+    await capture('checkout-reconnected');
   });
 
   test('Checkout with an unknown outcome', async ({ app, capture }) => {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
 import { PressableScale } from './PressableScale';
 import { colors } from '../styles/colors';
-import { sizes } from '../styles/spacing';
+import { sizes, spacing } from '../styles/spacing';
 
 /** A gold text action with a full touch target, such as "Change". */
 export function TextButton({ label, color = colors.accent, disabled, style, ...pressableProps }) {
@@ -27,5 +27,6 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingVertical: spacing.small,
   },
 });

@@ -10,7 +10,7 @@ import { useDependencies } from '../context/DependenciesContext';
 import { getServerTime } from '../services/timeService';
 import { toEpochMs } from '../utils/tokyoTime';
 
-const RECONNECTION_TOAST_OPTIONS = { id: 'reconnected', duration: 2_000 };
+const RECONNECTION_TOAST_OPTIONS = { id: 'reconnected', width: 220, duration: 2_000 };
 
 /** Syncs the clock with the server. While offline, the same request probes for its return. */
 export function useConnectivityMonitor() {

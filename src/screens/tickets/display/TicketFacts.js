@@ -19,28 +19,29 @@ export function TicketFacts({ item, itemNumber, itemCount }) {
   const { t, formatDate } = useLocale();
   const nowMs = useServerClock(HOUR_MS);
   const hasLargeText = useHasLargeText();
+  const rowStyle = [styles.row, hasLargeText && styles.stackedRow];
   const inks = isPastItem(item) ? PAST_INKS : PAPER_INKS;
   const timeZoneLabel = !isPhoneOnTokyoTime(nowMs) && t('common.japanTime');
 
   return (
     <View style={styles.facts}>
-      <Row canWrap={hasLargeText} style={styles.row}>
+      <Row style={rowStyle}>
         <Fact inks={inks} label={t('ticketDisplay.holder')} value={item.holderName} />
         <Fact
-          isTrailing
+          isTrailing={!hasLargeText}
           inks={inks}
           label={t(`ticketDisplay.numberLabel.${item.kind}`)}
           value={t('ticketDisplay.number', { itemNumber, itemCount })}
         />
       </Row>
-      <Row canWrap style={styles.row}>
+      <Row canWrap={!hasLargeText} style={rowStyle}>
         <Fact
           inks={inks}
           label={t('ticketDisplay.validFrom')}
           value={t('ticketDisplay.dayStart', { date: formatDate(item.firstDate, 'short') })}
         />
         <Fact
-          isTrailing
+          isTrailing={!hasLargeText}
           inks={inks}
           label={joinParts(t('ticketDisplay.validUntil'), timeZoneLabel)}
           value={t('ticketDisplay.dayEnd', { date: formatDate(item.lastDate, 'short') })}
@@ -67,6 +68,7 @@ function Fact({ label, value, inks, isTrailing = false }) {
 const styles = StyleSheet.create({
   facts: { gap: spacing.small, paddingHorizontal: spacing.screen, paddingBottom: spacing.large },
   row: { alignItems: 'flex-start' },
+  stackedRow: { flexDirection: 'column', alignItems: 'stretch', rowGap: spacing.small },
   leadingFact: { flexShrink: 1 },
   trailingFact: { maxWidth: '100%', marginLeft: 'auto' },
 });
