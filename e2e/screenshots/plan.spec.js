@@ -1,11 +1,9 @@
 import {
   enterJourney,
+  enterJourneyWithPass,
   getItineraryCards,
   openItinerary,
-  openPlaceSearch,
   planTrip,
-  selectPlace,
-  shareLocation,
   storeFavourites,
 } from '../support/planSteps';
 import { expect, test } from '../support/screenshotFixtures';
@@ -18,14 +16,7 @@ test('Plan on a new install @content', async ({ app, capture }) => {
 });
 
 test('Plan with a journey and an active pass @content', async ({ app, capture }) => {
-  await app.createSession();
-  await app.saveTestCard();
-  await app.buyPasses();
-  await shareLocation(app);
-  await app.launch();
-
-  await openPlaceSearch(app, 'destination');
-  await selectPlace(app, 'Shimoda Aquarium');
+  await enterJourneyWithPass(app, 'Shimoda Aquarium');
 
   await expect(app.getText(app.t('plan.passOnly'))).toBeVisible();
   await capture('plan-content');

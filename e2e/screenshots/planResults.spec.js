@@ -1,10 +1,4 @@
-import {
-  getItineraryCards,
-  openPlaceSearch,
-  planTrip,
-  selectPlace,
-  shareLocation,
-} from '../support/planSteps';
+import { enterJourneyWithPass, getItineraryCards, planTrip } from '../support/planSteps';
 import { expect, test } from '../support/screenshotFixtures';
 
 const ITINERARIES_PATH = /^\/itineraries$/;
@@ -18,13 +12,7 @@ const EMPTY_REASONS = [
 ];
 
 test('Route Results with a pass @content', async ({ app, capture }) => {
-  await app.createSession();
-  await app.saveTestCard();
-  await app.buyPasses();
-  await shareLocation(app);
-  await app.launch();
-  await openPlaceSearch(app, 'destination');
-  await selectPlace(app, 'Shimoda Aquarium');
+  await enterJourneyWithPass(app, 'Shimoda Aquarium');
 
   await app.pressButton(app.t('plan.findRoutes'));
 
@@ -42,6 +30,19 @@ test('Route Results that run into the next day', async ({ app, server, capture }
   await capture('route-results-next-day');
   await app.getButton(app.t('routeResults.later.idle')).scrollIntoViewIfNeeded();
   await capture('route-results-end');
+});
+
+test('Route Results without a way back @content', async ({ app, capture }) => {
+  await app.routeRequests(ITINERARIES_PATH, async (route) => {
+    const { items, attribution } = await (await route.fetch()).json();
+    await route.fulfill({ json: { items, attribution } });
+  });
+  await app.launch();
+
+  await planTrip(app, 'Atami', 'Dogashima');
+
+  await expect(app.getText(app.t('lastReturn.none.noService.title')).first()).toBeVisible();
+  await capture('route-results-no-return');
 });
 
 test('Route Results offline', async ({ app, capture }) => {

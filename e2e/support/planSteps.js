@@ -55,6 +55,17 @@ export async function shareLocation(app, { lat, lng } = { lat: 34.879, lng: 139.
   await app.page.context().setGeolocation({ latitude: lat, longitude: lng });
 }
 
+/** Launches with an active pass, and enters a journey from the visitor's location. */
+export async function enterJourneyWithPass(app, destinationQuery) {
+  await app.createSession();
+  await app.saveTestCard();
+  await app.buyPasses();
+  await shareLocation(app);
+  await app.launch();
+  await openPlaceSearch(app, 'destination');
+  await selectPlace(app, destinationQuery);
+}
+
 /** Stars the best match of each query, from the next launch on. */
 export async function storeFavourites(app, queries) {
   const favouritePlaces = await Promise.all(queries.map((query) => app.findPlace(query)));

@@ -13,7 +13,12 @@ export function ItineraryTimes({ itinerary, ...textProps }) {
   const isRunning = getItineraryState(itinerary) === 'running';
   return (
     <Row canWrap isSpread>
-      <AppText isTabular style={!isRunning && styles.disrupted} {...textProps}>
+      <AppText
+        isTabular
+        maxFontSizeMultiplier={1.5}
+        style={!isRunning && styles.disrupted}
+        {...textProps}
+      >
         {formatTimeRange(itinerary)}
       </AppText>
       {isRunning && <AppText variant="bodyStrong">{formatItineraryDuration(itinerary, t)}</AppText>}

@@ -48,36 +48,40 @@ export function DepartureRow({ departure, nowMs, badgeColumnWidth, isSummary = f
   );
 
   return (
-    <Row
+    <View
       accessible
       role="group"
       aria-label={label}
-      gap={spacing.small}
       style={{ paddingVertical: isSummary ? spacing.small : spacing.medium }}
     >
-      {badgeColumnWidth ? <Row style={{ minWidth: badgeColumnWidth }}>{badge}</Row> : null}
-      <View style={styles.texts}>
-        {badgeColumnWidth ? null : <View style={styles.stackedBadge}>{badge}</View>}
-        <Row canWrap gap={6} style={styles.headsignRow}>
-          <Row gap={6} style={styles.headsign}>
-            <AppText variant="bodyStrong" style={[styles.headsign, cancelled && styles.cancelled]}>
-              {localize(headsign)}
-            </AppText>
-            {hasAlert && <Icon name="warning" size={14} color={colors.warning} />}
+      {badgeColumnWidth ? null : <Row style={styles.stackedBadge}>{badge}</Row>}
+      <Row>
+        {badgeColumnWidth ? <Row style={{ minWidth: badgeColumnWidth }}>{badge}</Row> : null}
+        <View style={styles.texts}>
+          <Row canWrap gap={6} style={styles.headsignRow}>
+            <Row gap={6} style={styles.headsign}>
+              <AppText
+                variant="bodyStrong"
+                style={[styles.headsign, cancelled && styles.cancelled]}
+              >
+                {localize(headsign)}
+              </AppText>
+              {hasAlert && <Icon name="warning" size={14} color={colors.warning} />}
+            </Row>
+            {lastText ? <Tag label={lastText} color={colors.warning} style={styles.tag} /> : null}
           </Row>
-          {lastText ? <Tag label={lastText} color={colors.warning} style={styles.tag} /> : null}
-        </Row>
-        {details ? <Caption>{details}</Caption> : null}
-        {noteText ? <Caption color={colors.warning}>{noteText}</Caption> : null}
-      </View>
-      <DepartureTime {...time} detail={joinParts(dateText, time.detail)} />
-    </Row>
+          {details ? <Caption>{details}</Caption> : null}
+          {noteText ? <Caption color={colors.warning}>{noteText}</Caption> : null}
+        </View>
+        <DepartureTime {...time} detail={joinParts(dateText, time.detail)} />
+      </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   texts: { flex: 1, alignItems: 'flex-start', gap: 1 },
-  stackedBadge: { maxWidth: '100%', marginBottom: spacing.tiny },
+  stackedBadge: { marginBottom: spacing.tiny },
   headsignRow: { alignSelf: 'stretch' },
   headsign: { flexShrink: 1 },
   cancelled: { color: colors.foregroundTertiary, textDecorationLine: 'line-through' },

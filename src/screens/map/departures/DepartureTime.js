@@ -12,7 +12,7 @@ export function DepartureTime({ value, variant = 'heading', color, isLive, repla
     <View style={styles.column}>
       <Row gap={spacing.tiny}>
         {isLive && <Icon name="radio-outline" size={15} color={color} />}
-        <AppText variant={variant} color={color} isTabular>
+        <AppText variant={variant} color={color} isTabular maxFontSizeMultiplier={1.5}>
           {value}
         </AppText>
       </Row>

@@ -59,7 +59,7 @@ function NextDepartures({ stopId }) {
   return (
     <View>
       <DepartureRows departures={departures.slice(0, rowCount)} nowMs={nowMs} isSummary />
-      <Caption color={colors.foregroundTertiary}>
+      <Caption color={colors.foregroundTertiary} maxFontSizeMultiplier={1.3}>
         {joinParts(!isLive && t('departures.notLive'), localize(query.data.attribution))}
       </Caption>
     </View>

@@ -18,7 +18,11 @@ export function PoiFooter({ poi, offer }) {
 
   return (
     <ScreenFooter>
-      {offer === 'ticket' && isOffline && <Caption align="center">{t('poi.buyOffline')}</Caption>}
+      {offer === 'ticket' && isOffline && (
+        <Caption align="center" maxFontSizeMultiplier={1.3}>
+          {t('poi.buyOffline')}
+        </Caption>
+      )}
       <ButtonRow>
         <RouteHereButton
           place={convertPoiToPlace(poi)}

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ItineraryMap } from './ItineraryMap';
-import { PassAdviceFooter } from './PassAdviceFooter';
+import { PassAdvice } from './PassAdvice';
 import { SaveTripButton } from './SaveTripButton';
 import { Timeline } from './Timeline';
 import { TripReminders } from './TripReminders';
@@ -11,6 +11,7 @@ import { TripWarnings } from './TripWarnings';
 import { FloatingHeader } from '../../../components/FloatingHeader';
 import { Screen } from '../../../components/Screen';
 import { StatusBarScrim } from '../../../components/StatusBarScrim';
+import { useHasLargeText } from '../../../components/useHasLargeText';
 import { useLiveTrip } from '../../../hooks/useLiveTrip';
 import { spacing } from '../../../styles/spacing';
 import { getServiceDate } from '../../../utils/itineraryResults';
@@ -25,6 +26,8 @@ const SHEET_HEIGHT_RATIO = 0.55;
 export function TripView({ trip: plannedTrip }) {
   const { trip, isLive } = useLiveTrip(plannedTrip);
   const sheetHeight = Math.round(useWindowDimensions().height * SHEET_HEIGHT_RATIO);
+  // With large text, a footer would leave no room for the timeline.
+  const hasLargeText = useHasLargeText();
 
   return (
     <Screen isFullBleed>
@@ -38,12 +41,13 @@ export function TripView({ trip: plannedTrip }) {
           <TripWarnings trip={trip} />
           <ItineraryAlerts itineraries={[trip.itinerary]} />
           <Timeline trip={trip} />
+          {hasLargeText && <PassAdvice variant="card" itinerary={trip.itinerary} />}
           <LastReturnBanner trip={trip} date={getServiceDate(trip.itinerary)} />
           <TripReminders trip={trip} />
           <TimetableAttribution attribution={trip.attribution} />
         </TripSheet>
       </View>
-      <PassAdviceFooter itinerary={trip.itinerary} />
+      {!hasLargeText && <PassAdvice variant="footer" itinerary={trip.itinerary} />}
     </Screen>
   );
 }

@@ -1,15 +1,19 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { Caption } from '../../../components/Caption';
+import { Card } from '../../../components/Card';
 import { DayStrip } from '../../../components/DayStrip';
-import { ListRow } from '../../../components/ListRow';
-import { RowGroup } from '../../../components/RowGroup';
+import { Row } from '../../../components/Row';
 import { Segments } from '../../../components/Segments';
 import { TextButton } from '../../../components/TextButton';
 import { PLANNING_DATE_COUNT } from '../../../config/planning';
 import { useDependencies } from '../../../context/DependenciesContext';
 import { useLocale } from '../../../context/useLocale';
 import { useServerClock } from '../../../hooks/useServerClock';
+import { spacing } from '../../../styles/spacing';
 import { DEPART_NOW } from '../../../utils/itineraryResults';
 import {
   getTokyoDate,
@@ -53,15 +57,15 @@ export function SearchTimeForm({ searchTime, onSubmit }) {
         value={date}
         onChange={setSelectedDate}
       />
-      <RowGroup>
-        <ListRow
-          title={formatDate(date, 'withWeekday')}
-          subtitle={isPhoneOnTokyoTime(nowMs) ? undefined : t('common.japanTime')}
-          trailing={
-            <TimePicker label={t('common.time')} timeOfDay={timeOfDay} onChange={setTimeOfDay} />
-          }
-        />
-      </RowGroup>
+      <Card style={styles.timeCard}>
+        <Row canWrap isSpread>
+          <View style={styles.date}>
+            <AppText variant="bodyStrong">{formatDate(date, 'withWeekday')}</AppText>
+            {!isPhoneOnTokyoTime(nowMs) && <Caption>{t('common.japanTime')}</Caption>}
+          </View>
+          <TimePicker label={t('common.time')} timeOfDay={timeOfDay} onChange={setTimeOfDay} />
+        </Row>
+      </Card>
       <Button label={t('common.done')} onPress={handleDone} />
       {searchTime.timeMs !== undefined && (
         <TextButton label={t('plan.time.now')} onPress={() => onSubmit(DEPART_NOW)} />
@@ -69,3 +73,8 @@ export function SearchTimeForm({ searchTime, onSubmit }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  timeCard: { paddingVertical: spacing.medium },
+  date: { flexShrink: 1 },
+});
