@@ -10,7 +10,8 @@ import { useDependencies } from '../context/DependenciesContext';
 import { getServerTime } from '../services/timeService';
 import { toEpochMs } from '../utils/tokyoTime';
 
-const RECONNECTION_TOAST_OPTIONS = { id: 'reconnected', width: 220, duration: 2_000 };
+// One id makes each message replace the last while the signal comes and goes.
+const CONNECTIVITY_TOAST_OPTIONS = { id: 'connectivity', duration: 2_000 };
 
 /** Syncs the clock with the server. While offline, the same request probes for its return. */
 export function useConnectivityMonitor() {
@@ -18,7 +19,7 @@ export function useConnectivityMonitor() {
   const { isOffline } = useConnectivity();
   const isForeground = useIsForeground();
 
-  const { refetch: syncClock } = useQuery({
+  const { refetch: syncClock, dataUpdatedAt } = useQuery({
     queryKey: ['serverTime'],
     queryFn: async () => {
       const { now } = await getServerTime(api);
@@ -28,6 +29,7 @@ export function useConnectivityMonitor() {
     staleTime: 0,
     refetchInterval: isOffline ? OFFLINE_PROBE_INTERVAL_MS : CLOCK_SYNC_INTERVAL_MS,
   });
+  const hasSynced = dataUpdatedAt > 0;
 
   useEffect(
     () =>
@@ -43,15 +45,16 @@ export function useConnectivityMonitor() {
   useEffect(
     () =>
       stores.connectivity.subscribe((state, previousState) => {
-        if (state.isOffline !== previousState.isOffline) announceConnectivity(state, i18n.t);
+        // A launch without a connection has lost nothing, and shows only the banner.
+        const hasChanged = state.isOffline !== previousState.isOffline;
+        if (hasChanged && (hasSynced || !state.isOffline)) announceConnectivity(state, i18n.t);
       }),
-    [stores, i18n],
+    [hasSynced, stores, i18n],
   );
 }
 
-/** Going offline needs no toast, because each screen shows an OfflineBanner. */
 function announceConnectivity({ isOffline }, t) {
-  const message = t(isOffline ? 'offline.title' : 'offline.reconnected');
+  const message = t(isOffline ? 'offline.connectionLost' : 'offline.reconnected');
   AccessibilityInfo.announceForAccessibility(message);
-  if (!isOffline) toast(message, RECONNECTION_TOAST_OPTIONS);
+  toast(message, CONNECTIVITY_TOAST_OPTIONS);
 }

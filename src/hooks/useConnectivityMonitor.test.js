@@ -8,7 +8,13 @@ test('going offline is announced to a screen reader', async () => {
 
   await setAirplaneMode(fixture, true);
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("You're offline");
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Connection lost');
+});
+
+test('going offline shows a toast', async () => {
+  await setAirplaneMode(await renderApp(), true);
+
+  expect(screen.getByText('Connection lost')).toBeOnTheScreen();
 });
 
 test('reconnecting shows a toast', async () => {

@@ -3,7 +3,8 @@ import 'intl-pluralrules';
 
 import { createInstance } from 'i18next';
 
-import { en, ja } from './resources';
+import en from './en.json';
+import ja from './ja.json';
 
 /** @param {import('../services/schema').components['schemas']['Language']} language */
 export function createI18n(language) {

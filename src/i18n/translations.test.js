@@ -1,4 +1,5 @@
-import { en, ja } from './resources';
+import en from './en.json';
+import ja from './ja.json';
 import { openApiDocument } from '../../dev/fakeBackend/contract';
 
 /** Japanese has no singular form, so a plural's suffix is not part of its key. */

@@ -12,7 +12,6 @@ import {
 } from './tokyoTime';
 import { MAX_ADVANCE_DAY_COUNT, MAX_PASSENGER_COUNT } from '../config/shuttleLimits';
 
-
 /** @typedef {import('../services/schema').components['schemas']} Schemas */
 
 /**
