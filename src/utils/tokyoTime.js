@@ -14,8 +14,9 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 export const TOKYO_TIME_ZONE = 'Asia/Tokyo';
-// Japan has no daylight-saving time, so one offset serves every instant.
-const TOKYO_OFFSET_MS = getTimezoneOffset(TOKYO_TIME_ZONE);
+// Japan has no daylight-saving time. A fixed offset also needs no Intl call, which is slow in Hermes.
+const TOKYO_OFFSET = '+09:00';
+const TOKYO_OFFSET_MS = getTimezoneOffset(TOKYO_OFFSET);
 
 /** @param {Instant} instant */
 export function toEpochMs(instant) {
@@ -50,7 +51,7 @@ export function getTokyoTimeOfDay(instant) {
  * @returns {number} Milliseconds since the epoch
  */
 export function getTokyoInstant(date, timeOfDay = '00:00') {
-  return fromZonedTime(`${date}T${timeOfDay}:00`, TOKYO_TIME_ZONE).getTime();
+  return fromZonedTime(`${date}T${timeOfDay}:00`, TOKYO_OFFSET).getTime();
 }
 
 /** @param {CalendarDate} date */
