@@ -47,11 +47,14 @@ export function getTokyoTimeOfDay(instant) {
 
 /**
  * @param {CalendarDate} date
- * @param {string} [timeOfDay] `HH:MM`
+ * @param {string} [timeOfDay] `HH:MM`, up to 24:00
  * @returns {number} Milliseconds since the epoch
  */
 export function getTokyoInstant(date, timeOfDay = '00:00') {
-  return fromZonedTime(`${date}T${timeOfDay}:00`, TOKYO_OFFSET).getTime();
+  // The time is added afterwards, because fromZonedTime reads 24:00 as 00:00 of the same date.
+  const [hours, minutes] = timeOfDay.split(':').map(Number);
+  const midnightMs = fromZonedTime(`${date}T00:00:00`, TOKYO_OFFSET).getTime();
+  return midnightMs + hours * HOUR_MS + minutes * MINUTE_MS;
 }
 
 /** @param {CalendarDate} date */
